@@ -1,0 +1,5 @@
+import { findWords } from './words';
+
+export function countWords(text: string): number {
+  return findWords(text).length;
+}

@@ -1,0 +1,69 @@
+import {
+  ALPHANUMERIC,
+  hasClass,
+  LETTER,
+  QUOTATION_MARK,
+  TERMINATOR_PATTERN,
+  WHITESPACE,
+} from '../text/character-classes';
+import { findClass, skipForward } from '../text/scan';
+import type { Span } from '../text/span';
+import { isTitlePeriod } from './titles';
+
+const TERMINATOR_RUNS = new RegExp(`${TERMINATOR_PATTERN.source}+`, 'g');
+const CLOSING_PUNCTUATION = new Set(')]}_*');
+
+/** Returns the length of the closer at `index`, or 0 if there is none. */
+function getCloserLength(body: string, index: number, end: number): number {
+  if (index >= end) return 0;
+  if (!hasClass(body, index, WHITESPACE)) {
+    return hasClass(body, index, QUOTATION_MARK) || CLOSING_PUNCTUATION.has(body[index]!) ? 1 : 0;
+  }
+  // French sets a space before a closing guillemet; German opens a quotation with the same mark.
+  const markIndex = index + (body.startsWith('\r\n', index) ? 2 : 1);
+  const isClosing =
+    markIndex < end && body[markIndex] === '»' && !hasClass(body, markIndex + 1, LETTER);
+  return isClosing ? markIndex + 1 - index : 0;
+}
+
+function skipClosers(body: string, start: number, end: number): number {
+  let index = start;
+  for (;;) {
+    const length = getCloserLength(body, index, end);
+    if (length === 0) return index;
+    index += length;
+  }
+}
+
+/** Returns the offsets at which a piece of `paragraph` ends; the last is `paragraph.end`. */
+function findPieceEnds(body: string, paragraph: Span): number[] {
+  const pieceEnds: number[] = [];
+  for (const match of body.slice(paragraph.start, paragraph.end).matchAll(TERMINATOR_RUNS)) {
+    const runStart = paragraph.start + match.index;
+    const end = skipClosers(body, runStart + match[0].length, paragraph.end);
+    const isBoundary = end < paragraph.end && hasClass(body, end, WHITESPACE);
+    if (isBoundary && !isTitlePeriod(body, paragraph, runStart)) pieceEnds.push(end);
+  }
+  pieceEnds.push(paragraph.end);
+  return pieceEnds;
+}
+
+/**
+ * Returns the trimmed sentences of the trimmed `paragraph`, at least one. A piece without words
+ * joins the previous sentence, or the next at the paragraph's start.
+ */
+export function findSentences(body: string, paragraph: Span): Span[] {
+  const sentences: { start: number; end: number }[] = [];
+  let pieceStart = paragraph.start;
+  for (const end of findPieceEnds(body, paragraph)) {
+    const previous = sentences[sentences.length - 1];
+    if (findClass(body, pieceStart, end, ALPHANUMERIC) !== -1) {
+      const start = previous ? skipForward(body, pieceStart, end, WHITESPACE) : paragraph.start;
+      sentences.push({ start, end });
+    } else if (previous) {
+      previous.end = end;
+    }
+    pieceStart = end;
+  }
+  return sentences.length > 0 ? sentences : [{ start: paragraph.start, end: paragraph.end }];
+}
