@@ -1,3 +1,6 @@
+import { APOSTROPHE, hasClass, isLowSurrogate, LETTER } from '../text/character-classes';
+import { trimSpan } from '../text/scan';
+
 const NON_ASCII = /[^\0-\x7f]/;
 
 /** Returns `word` in NFKC, without format characters, with `'` and `-` for their variants. */
@@ -9,4 +12,21 @@ export function normalizeWord(word: string): string {
     .replace(/\u00ad|\u200c|\u200d|\u2060|\ufeff/g, '')
     .replace(/[’\u02bc]/g, "'")
     .replace(/[\u2010\u2011]/g, '-');
+}
+
+export function trimApostrophes(word: string): string {
+  const { start, end } = trimSpan(word, { start: 0, end: word.length }, APOSTROPHE);
+  return word.slice(start, end);
+}
+
+export function removeAccents(word: string): string {
+  return NON_ASCII.test(word) ? word.normalize('NFD').replace(/\p{M}/gu, '') : word;
+}
+
+export function hasLetterCount(word: string, minCount: number): boolean {
+  let count = 0;
+  for (let index = 0; index < word.length && count < minCount; index++) {
+    if (hasClass(word, index, LETTER) && !isLowSurrogate(word.charCodeAt(index))) count++;
+  }
+  return count >= minCount;
 }
