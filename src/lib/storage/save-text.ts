@@ -1,0 +1,55 @@
+import { countWords } from '@/lib/analysis/count-words';
+import type { TextFields, TextSummary } from '@/lib/records';
+import { createExcerpt } from '@/lib/text/excerpt';
+import { assertNoFieldErrors } from '@/lib/validation/field-errors';
+import { validateTextFields } from '@/lib/validation/text-fields';
+
+import { loadBody } from './body-operations';
+import { completeRecheck } from './evidence-recheck';
+import { getBodyKey, TEXTS_KEY } from './keys';
+import { sortTexts } from './record-order';
+import { assertNotDeleted, type StoreContext } from './store-context';
+import { getNextTimestamps } from './timestamps';
+
+const EXCERPT_LENGTH = 160;
+
+/** Writes a changed body under a new key, so that `texts` commits the summary and body together. */
+export async function saveText(
+  context: StoreContext,
+  id: string,
+  fields: TextFields,
+): Promise<void> {
+  assertNoFieldErrors(validateTextFields(fields));
+  assertNotDeleted(context, id);
+  const { texts, writer } = context;
+  const { body } = fields;
+  const previous = texts.get(id);
+  const isBodyChanged = !previous || body !== (await loadBody(context, previous));
+
+  const text: TextSummary = {
+    id,
+    title: fields.title.trim(),
+    author: fields.author.trim(),
+    wordCount: countWords(body),
+    excerpt: createExcerpt(body, EXCERPT_LENGTH),
+    bodyRevision: (previous?.bodyRevision ?? 0) + (isBodyChanged ? 1 : 0),
+    ...getNextTimestamps(context.now(), previous),
+  };
+  const collection = {
+    generation: texts.getGeneration(),
+    texts: sortTexts([text, ...texts.getAll().filter((other) => other.id !== id)]),
+  };
+
+  if (isBodyChanged) await writer.write(getBodyKey(text), body);
+  await writer.write(TEXTS_KEY, collection);
+
+  texts.setCollection(collection);
+  context.bodies.setBody(id, body);
+  writer.markObsolete(context.drafts.removeById(id));
+  if (previous && isBodyChanged) writer.markObsolete([getBodyKey(previous)]);
+  const recheckWrite = completeRecheck(context, text, body);
+  context.notifyListeners();
+
+  await recheckWrite;
+  await writer.cleanUp();
+}
