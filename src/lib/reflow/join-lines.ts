@@ -1,5 +1,4 @@
 import { normalizeWord, trimApostrophes } from '../analysis/normal-form';
-import { collectSpellings } from '../analysis/spellings';
 import { findWords } from '../analysis/words';
 import { hasClass, HYPHEN } from '../text/character-classes';
 import type { Span } from '../text/span';
@@ -13,14 +12,19 @@ const CLOSED_DASH = /\S(?:—|--)$/;
 
 type WordLookup = (word: string) => boolean;
 
+function getWordKey(word: string): string {
+  return trimApostrophes(normalizeWord(word)).toLowerCase();
+}
+
 /** Returns a test for whether `body` has a word, in any case. It reads the body on first use. */
 function createWordLookup(body: string): WordLookup {
   let vocabulary: Set<string> | undefined;
   return (word) => {
-    vocabulary ??= new Set(
-      collectSpellings(body, findWords(body)).map(({ form }) => form.toLowerCase()),
-    );
-    return vocabulary.has(trimApostrophes(normalizeWord(word)).toLowerCase());
+    if (!vocabulary) {
+      const spellings = new Set(findWords(body).map(({ start, end }) => body.slice(start, end)));
+      vocabulary = new Set(Array.from(spellings, getWordKey));
+    }
+    return vocabulary.has(getWordKey(word));
   };
 }
 
