@@ -1,62 +1,41 @@
-import type { Span } from '../text/span';
 import { findEchoes } from './echoes';
 import { findNames } from './names';
-import { type ParagraphRange, splitParagraphs } from './paragraphs';
+import { splitParagraphs } from './paragraphs';
 import { findSentences } from './sentences';
-import { collectSpellings } from './spellings';
+import { createSpellingCollector } from './spellings';
 import { isSilence, isTension } from './thresholds';
 import type { Analysis, Paragraph, Sentence } from './types';
-import { findWords } from './words';
-
-/** Numbers the paragraphs and their sentences, and counts the `words` of each in one pass. */
-function measureParagraphs(
-  body: string,
-  ranges: readonly ParagraphRange[],
-  words: readonly Span[],
-) {
-  const sentences: Sentence[] = [];
-  let wordIndex = 0;
-  const paragraphs = ranges.map((range, paragraphIndex): Paragraph => {
-    const paragraphWordIndex = wordIndex;
-    for (const { start, end } of findSentences(body, range)) {
-      const sentenceWordIndex = wordIndex;
-      while (wordIndex < words.length && words[wordIndex]!.start < end) wordIndex++;
-      sentences.push({
-        index: sentences.length,
-        paragraphIndex,
-        start,
-        end,
-        text: body.slice(start, end),
-        words: wordIndex - sentenceWordIndex,
-      });
-    }
-    return {
-      index: paragraphIndex,
-      start: range.start,
-      end: range.end,
-      isVerse: range.isVerse,
-      text: body.slice(range.start, range.end),
-      words: wordIndex - paragraphWordIndex,
-    };
-  });
-  return { paragraphs, sentences };
-}
+import { scanWords } from './words';
 
 /** Computes every count of Insights and Threads, by the rules in docs/counting-rules.md. */
 export function analyzeText(body: string): Analysis {
-  const words = findWords(body);
   const { paragraphs: ranges, hasLineParagraphs } = splitParagraphs(body);
-  const { paragraphs, sentences } = measureParagraphs(body, ranges, words);
-  const spellings = collectSpellings(body, words);
+  const { addWord, spellings, capitalizedWords } = createSpellingCollector(body);
+  const sentences: Sentence[] = [];
+
+  const paragraphs = ranges.map((range, paragraphIndex): Paragraph => {
+    let paragraphWords = 0;
+    for (const span of findSentences(body, range)) {
+      const { start, end } = span;
+      const words = scanWords(body, span, addWord);
+      const text = body.slice(start, end);
+      sentences.push({ index: sentences.length, paragraphIndex, start, end, text, words });
+      paragraphWords += words;
+    }
+    const { start, end, isVerse } = range;
+    const text = body.slice(start, end);
+    return { index: paragraphIndex, start, end, isVerse, text, words: paragraphWords };
+  });
+
   return {
     body,
-    wordCount: words.length,
+    wordCount: paragraphs.reduce((sum, { words }) => sum + words, 0),
     paragraphs,
     hasLineParagraphs,
     sentences,
-    tensions: sentences.filter((sentence) => isTension(sentence.words)),
-    silences: paragraphs.filter((paragraph) => isSilence(paragraph.words)),
+    tensions: sentences.filter(({ words }) => isTension(words)),
+    silences: paragraphs.filter(({ words }) => isSilence(words)),
     echoes: findEchoes(spellings),
-    names: findNames({ body, words, paragraphs, sentences }, spellings),
+    names: findNames({ body, paragraphs, sentences }, capitalizedWords),
   };
 }

@@ -1,5 +1,5 @@
-import { findWords } from './words';
+import { scanWords } from './words';
 
 export function countWords(text: string): number {
-  return findWords(text).length;
+  return scanWords(text, { start: 0, end: text.length });
 }

@@ -1,23 +1,22 @@
 import { groupBy } from './group-by';
 import { hasLetterCount } from './normal-form';
 import { sortByCount } from './sort-by-count';
+import { ECHO_MIN_LETTERS, ECHO_MIN_OCCURRENCES } from './thresholds';
 import type { Echo, Spelling } from './types';
 import { isFunctionWord } from './word-lists';
 
-const MIN_LETTERS = 5;
-const MIN_OCCURRENCES = 3;
-
 function getEchoWord({ form }: Spelling): string {
-  return form.toLowerCase().replaceAll("'", '');
+  const word = form.toLowerCase();
+  return word.includes("'") ? word.replaceAll("'", '') : word;
 }
 
 /** Returns the words of five or more letters that occur three or more times, commonest first. */
 export function findEchoes(allSpellings: readonly Spelling[]): Echo[] {
-  const longSpellings = allSpellings.filter(({ form }) => form.length >= MIN_LETTERS);
   const echoes: Echo[] = [];
-  groupBy(longSpellings, getEchoWord).forEach((spellings, word) => {
-    const count = spellings.reduce((sum, { spans }) => sum + spans.length, 0);
-    if (count < MIN_OCCURRENCES || !hasLetterCount(word, MIN_LETTERS)) return;
+  groupBy(allSpellings, getEchoWord).forEach((spellings, word) => {
+    let count = 0;
+    for (const { starts } of spellings) count += starts.length;
+    if (count < ECHO_MIN_OCCURRENCES || !hasLetterCount(word, ECHO_MIN_LETTERS)) return;
     echoes.push({
       word,
       count,

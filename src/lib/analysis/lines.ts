@@ -1,17 +1,25 @@
-import { LINE_BREAK_PATTERN } from '../text/character-classes';
+import { LINE_BREAK_CHARACTERS } from '../text/character-classes';
 import type { Span } from '../text/span';
 
-const LINE_BREAKS = new RegExp(`\r\n|${LINE_BREAK_PATTERN.source}`, 'g');
+/** Hermes consumes a run several times faster than it searches for the character after it. */
+const LINE_CONTENT = new RegExp(`[^${LINE_BREAK_CHARACTERS}]*`, 'y');
+
+/** Returns the length of the line break or other whitespace character at `index`. CRLF is one. */
+export function getWhitespaceLength(text: string, index: number): number {
+  return text[index] === '\r' && text[index + 1] === '\n' ? 2 : 1;
+}
 
 /** Returns every line of `range`, blank ones included, untrimmed and without its line break. */
 export function splitLines(text: string, range: Span = { start: 0, end: text.length }): Span[] {
+  const rangeText = text.slice(range.start, range.end);
   const lines: Span[] = [];
-  let start = range.start;
-  for (const match of text.slice(range.start, range.end).matchAll(LINE_BREAKS)) {
-    const end = range.start + match.index;
-    lines.push({ start, end });
-    start = end + match[0].length;
+  let start = 0;
+  while (start <= rangeText.length) {
+    LINE_CONTENT.lastIndex = start;
+    LINE_CONTENT.test(rangeText);
+    const end = LINE_CONTENT.lastIndex;
+    lines.push({ start: range.start + start, end: range.start + end });
+    start = end + getWhitespaceLength(rangeText, end);
   }
-  lines.push({ start, end: range.end });
   return lines;
 }

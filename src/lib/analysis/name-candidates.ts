@@ -1,22 +1,20 @@
 import {
+  ALPHANUMERIC,
   APOSTROPHE,
   FORMAT,
   hasClass,
   LINE_BREAK,
   QUOTATION_MARK,
-  UPPERCASE,
   WHITESPACE,
 } from '../text/character-classes';
-import { findClass, skipBackward, skipForward, trimSpan } from '../text/scan';
-import { findSpanIndex, type Span } from '../text/span';
-import { hasLetterCount } from './normal-form';
+import { findClass, findLastClass, skipBackward, skipForward, trimSpan } from '../text/scan';
+import type { Span } from '../text/span';
+import type { CapitalizedWord } from './spellings';
 import { isTitlePeriod } from './titles';
-import type { Paragraph, Sentence, Spelling } from './types';
-import { ABBREVIATED_TITLES, isFunctionWord } from './word-lists';
+import type { Paragraph, Sentence } from './types';
 
 export interface TextStructure {
   readonly body: string;
-  readonly words: readonly Span[];
   readonly paragraphs: readonly Paragraph[];
   readonly sentences: readonly Sentence[];
 }
@@ -26,19 +24,19 @@ export interface TextStructure {
  * its ends nor a possessive ending.
  */
 export interface Candidate extends Span {
-  readonly token: string;
+  readonly spelling: string;
+  /** Lowercased, without a title's period. */
+  readonly key: string;
   readonly isTitle: boolean;
   /** True where grammar alone explains the capital letter. */
   readonly isAtStartPosition: boolean;
 }
 
-const MIN_LETTERS = 2;
-const POSSESSIVE_ENDING = /'[sS]$/;
-
 function isAtStartPosition(structure: TextStructure, sentence: Sentence, word: Span): boolean {
-  const { body, words, paragraphs } = structure;
-  const previousEnd = words[findSpanIndex(words, word.start) - 1]?.end ?? 0;
-  if (previousEnd <= sentence.start) return true;
+  const { body, paragraphs } = structure;
+  const previousEnd = findLastClass(body, sentence.start, word.start, ALPHANUMERIC) + 1;
+  const isFirstWord = previousEnd === 0;
+  if (isFirstWord) return true;
 
   const { isVerse } = paragraphs[sentence.paragraphIndex]!;
   if (isVerse && findClass(body, previousEnd, word.start, LINE_BREAK) !== -1) return true;
@@ -50,45 +48,36 @@ function isAtStartPosition(structure: TextStructure, sentence: Sentence, word: S
   return hasClass(body, word.start - 1, QUOTATION_MARK) || body[word.start - 1] === '[';
 }
 
-function getTokenSpan(body: string, word: Span, isPossessive: boolean): Span {
+function getTokenSpan(body: string, word: CapitalizedWord): Span {
   const { start, end } = trimSpan(body, word, APOSTROPHE | FORMAT);
-  if (!isPossessive) return { start, end };
+  if (!word.token.isPossessive) return { start, end };
   return { start, end: skipBackward(body, start, end - 1, APOSTROPHE | FORMAT) };
 }
 
-function findSpellingCandidates(structure: TextStructure, { form, spans }: Spelling): Candidate[] {
+/** Returns the abbreviated titles, and the `words` that can be a name by themselves. */
+export function findCandidates(
+  structure: TextStructure,
+  words: readonly CapitalizedWord[],
+): Candidate[] {
   const { body, paragraphs, sentences } = structure;
-  const token = form.replace(POSSESSIVE_ENDING, '');
-  const lowercaseToken = token.toLowerCase();
-  const isNameToken = hasLetterCount(token, MIN_LETTERS) && !isFunctionWord(lowercaseToken);
-  const canBeTitle = ABBREVIATED_TITLES.has(lowercaseToken);
-  if (!isNameToken && !canBeTitle) return [];
-
   const candidates: Candidate[] = [];
-  for (const word of spans) {
-    const sentence = sentences[findSpanIndex(sentences, word.start)]!;
-    const isTitle =
-      canBeTitle && isTitlePeriod(body, paragraphs[sentence.paragraphIndex]!, word.end);
-    if (!isTitle && !isNameToken) continue;
-    const { start, end } = getTokenSpan(body, word, token !== form);
+  let sentenceIndex = 0;
+  for (const word of words) {
+    while (sentences[sentenceIndex]!.end <= word.start) sentenceIndex++;
+    const sentence = sentences[sentenceIndex]!;
+    const { token } = word;
+    const isTitle = isTitlePeriod(body, paragraphs[sentence.paragraphIndex]!, word.end);
+    if (token.isTitleOnly && !isTitle) continue;
+
+    const { start, end } = getTokenSpan(body, word);
     candidates.push({
       start,
       end: isTitle ? word.end + 1 : end,
-      token: isTitle ? `${token}.` : token,
+      spelling: isTitle ? `${token.text}.` : token.text,
+      key: token.lowercaseText,
       isTitle,
       isAtStartPosition: isAtStartPosition(structure, sentence, word),
     });
   }
   return candidates;
-}
-
-/** Returns the abbreviated titles and the capitalized words that are not function words, in order. */
-export function findCandidates(
-  structure: TextStructure,
-  spellings: readonly Spelling[],
-): Candidate[] {
-  return spellings
-    .filter(({ form }) => hasClass(form, 0, UPPERCASE))
-    .flatMap((spelling) => findSpellingCandidates(structure, spelling))
-    .sort((left, right) => left.start - right.start);
 }

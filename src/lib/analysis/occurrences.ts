@@ -12,7 +12,7 @@ export interface SentenceOccurrences {
 /** Returns the occurrences of `echo` in text order, without adjoining single quotation marks. */
 export function getEchoSpans({ body }: Analysis, echo: Echo): Span[] {
   return echo.spellings
-    .flatMap(({ spans }) => spans)
+    .flatMap(({ starts, length }) => starts.map((start) => ({ start, end: start + length })))
     .map((span) => trimSpan(body, span, APOSTROPHE))
     .sort((left, right) => left.start - right.start);
 }

@@ -3,14 +3,18 @@ import {
   hasClass,
   LETTER,
   QUOTATION_MARK,
-  TERMINATOR_PATTERN,
+  TERMINATOR_CHARACTERS,
   WHITESPACE,
 } from '../text/character-classes';
 import { findClass, skipForward } from '../text/scan';
 import type { Span } from '../text/span';
+import { getWhitespaceLength } from './lines';
 import { isTitlePeriod } from './titles';
 
-const TERMINATOR_RUNS = new RegExp(`${TERMINATOR_PATTERN.source}+`, 'g');
+const THROUGH_TERMINATORS = new RegExp(
+  `[^${TERMINATOR_CHARACTERS}]*[${TERMINATOR_CHARACTERS}]+`,
+  'y',
+);
 const CLOSING_PUNCTUATION = new Set(')]}_*');
 
 /** Returns the length of the closer at `index`, or 0 if there is none. */
@@ -20,7 +24,7 @@ function getCloserLength(body: string, index: number, end: number): number {
     return hasClass(body, index, QUOTATION_MARK) || CLOSING_PUNCTUATION.has(body[index]!) ? 1 : 0;
   }
   // French sets a space before a closing guillemet; German opens a quotation with the same mark.
-  const markIndex = index + (body.startsWith('\r\n', index) ? 2 : 1);
+  const markIndex = index + getWhitespaceLength(body, index);
   const isClosing =
     markIndex < end && body[markIndex] === '»' && !hasClass(body, markIndex + 1, LETTER);
   return isClosing ? markIndex + 1 - index : 0;
@@ -38,11 +42,13 @@ function skipClosers(body: string, start: number, end: number): number {
 /** Returns the offsets at which a piece of `paragraph` ends; the last is `paragraph.end`. */
 function findPieceEnds(body: string, paragraph: Span): number[] {
   const pieceEnds: number[] = [];
-  for (const match of body.slice(paragraph.start, paragraph.end).matchAll(TERMINATOR_RUNS)) {
-    const runStart = paragraph.start + match.index;
-    const end = skipClosers(body, runStart + match[0].length, paragraph.end);
+  const text = body.slice(paragraph.start, paragraph.end);
+  // The failed match that ends the loop resets `lastIndex` for the next call.
+  while (THROUGH_TERMINATORS.test(text)) {
+    const runEnd = paragraph.start + THROUGH_TERMINATORS.lastIndex;
+    const end = skipClosers(body, runEnd, paragraph.end);
     const isBoundary = end < paragraph.end && hasClass(body, end, WHITESPACE);
-    if (isBoundary && !isTitlePeriod(body, paragraph, runStart)) pieceEnds.push(end);
+    if (isBoundary && !isTitlePeriod(body, paragraph, runEnd - 1)) pieceEnds.push(end);
   }
   pieceEnds.push(paragraph.end);
   return pieceEnds;
@@ -53,9 +59,12 @@ function findPieceEnds(body: string, paragraph: Span): number[] {
  * joins the previous sentence, or the next at the paragraph's start.
  */
 export function findSentences(body: string, paragraph: Span): Span[] {
+  const pieceEnds = findPieceEnds(body, paragraph);
+  if (pieceEnds.length === 1) return [{ start: paragraph.start, end: paragraph.end }];
+
   const sentences: { start: number; end: number }[] = [];
   let pieceStart = paragraph.start;
-  for (const end of findPieceEnds(body, paragraph)) {
+  for (const end of pieceEnds) {
     const previous = sentences[sentences.length - 1];
     if (findClass(body, pieceStart, end, ALPHANUMERIC) !== -1) {
       const start = previous ? skipForward(body, pieceStart, end, WHITESPACE) : paragraph.start;

@@ -1,13 +1,49 @@
 import type { Span } from '../text/span';
-import { groupBy } from './group-by';
+import { getNameToken, type NameToken } from './name-tokens';
 import { normalizeWord, trimApostrophes } from './normal-form';
+import { ECHO_MIN_LETTERS } from './thresholds';
 import type { Spelling } from './types';
+import type { WordListener } from './words';
 
-/** Groups `words` by their exact characters, so that each spelling is normalized only once. */
-export function collectSpellings(body: string, words: readonly Span[]): Spelling[] {
-  const groups = groupBy(words, ({ start, end }) => body.slice(start, end));
-  return Array.from(groups, ([word, spans]) => ({
-    form: trimApostrophes(normalizeWord(word)),
-    spans,
-  }));
+export interface CapitalizedWord extends Span {
+  readonly token: NameToken;
+}
+
+interface SpellingCollector {
+  readonly addWord: WordListener;
+  readonly spellings: readonly Spelling[];
+  /** The words that may be part of a name, in text order. */
+  readonly capitalizedWords: readonly CapitalizedWord[];
+}
+
+interface SpellingEntry extends Spelling {
+  readonly starts: number[];
+  readonly token: NameToken | null;
+}
+
+/** Groups the words of `body` by their exact characters, so each spelling is normalized only once. */
+export function createSpellingCollector(body: string): SpellingCollector {
+  const spellings: Spelling[] = [];
+  const capitalizedWords: CapitalizedWord[] = [];
+  const entriesByWord = new Map<string, SpellingEntry>();
+
+  function addWord(start: number, end: number, isLowercaseAscii: boolean): void {
+    // Half the words of an English text can be neither an echo nor a name.
+    if (isLowercaseAscii && end - start < ECHO_MIN_LETTERS) return;
+
+    const word = body.slice(start, end);
+    let entry = entriesByWord.get(word);
+    if (entry) {
+      entry.starts.push(start);
+    } else {
+      const form = isLowercaseAscii ? word : trimApostrophes(normalizeWord(word));
+      const token = isLowercaseAscii ? null : getNameToken(form);
+      entry = { form, length: end - start, starts: [start], token };
+      entriesByWord.set(word, entry);
+      spellings.push(entry);
+    }
+    if (entry.token) capitalizedWords.push({ start, end, token: entry.token });
+  }
+
+  return { addWord, spellings, capitalizedWords };
 }

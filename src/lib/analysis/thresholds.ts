@@ -1,3 +1,5 @@
+export const ECHO_MIN_LETTERS = 5;
+export const ECHO_MIN_OCCURRENCES = 3;
 const TENSION_MIN_WORDS = 26;
 const SILENCE_MAX_WORDS = 14;
 

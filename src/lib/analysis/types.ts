@@ -18,8 +18,10 @@ export interface Sentence extends Span {
 export interface Spelling {
   /** The normal form without apostrophes at its ends. */
   readonly form: string;
-  /** Every word with this spelling, in text order. */
-  readonly spans: readonly Span[];
+  /** The length in the body, which may differ from that of `form`. */
+  readonly length: number;
+  /** The offset of every word with this spelling, in ascending order. */
+  readonly starts: readonly number[];
 }
 
 export interface Echo {

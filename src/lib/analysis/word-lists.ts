@@ -26,5 +26,6 @@ const CONTRACTION_SUFFIX = /'(?:m|ll|d|ve|re|s)$/;
 
 /** `word` is a lowercased normal form without apostrophes at its ends. */
 export function isFunctionWord(word: string): boolean {
+  if (!word.includes("'")) return FUNCTION_WORDS.has(word);
   return word.endsWith("n't") || FUNCTION_WORDS.has(word.replace(CONTRACTION_SUFFIX, ''));
 }

@@ -8,30 +8,59 @@ import {
 } from '../text/character-classes';
 import type { Span } from '../text/span';
 
+/** `isLowercaseAscii` is true when the word has only a to z, so needs no normalization. */
+export type WordListener = (start: number, end: number, isLowercaseAscii: boolean) => void;
+
 /**
- * Returns the words in `range`: the runs of word characters and internal hyphens that hold a letter
- * or digit. A word that crosses an end of `range` is cut there.
+ * Returns the number of words in `range` and reports each to `onWord`. A word is a run of word
+ * characters and internal hyphens that holds a letter or digit; it is cut at the ends of `range`.
  */
-export function findWords(text: string, range: Span = { start: 0, end: text.length }): Span[] {
-  const words: Span[] = [];
+export function scanWords(text: string, range: Span, onWord?: WordListener): number {
   const { end } = range;
-  for (let index = range.start; index < end; index++) {
-    const start = index;
-    let wordClasses = 0;
-    for (; index < end; index++) {
+  let wordCount = 0;
+  let wordStart = range.start;
+  let hasAlphanumeric = false;
+  let isLowercaseAscii = true;
+  for (let index = wordStart; index < end; index++) {
+    // Most characters are a to z or a space, which Hermes compares faster than it reads the table.
+    const character = text[index]!;
+    if (character >= 'a' && character <= 'z') {
+      hasAlphanumeric = true;
+      continue;
+    }
+    if (character !== ' ') {
       const classes = CLASS_TABLE[text.charCodeAt(index)] || getClasses(text, index);
       if (classes & WORD_CHARACTER) {
-        wordClasses |= classes;
+        if (classes & ALPHANUMERIC) hasAlphanumeric = true;
+        isLowercaseAscii = false;
         continue;
       }
       const isInternalHyphen =
         classes & HYPHEN &&
-        index > start &&
+        index > wordStart &&
         index + 1 < end &&
         hasClass(text, index + 1, WORD_CHARACTER);
-      if (!isInternalHyphen) break;
+      if (isInternalHyphen) {
+        isLowercaseAscii = false;
+        continue;
+      }
     }
-    if (wordClasses & ALPHANUMERIC) words.push({ start, end: index });
+
+    if (hasAlphanumeric) {
+      wordCount++;
+      if (onWord) onWord(wordStart, index, isLowercaseAscii);
+    }
+    wordStart = index + 1;
+    hasAlphanumeric = false;
+    isLowercaseAscii = true;
   }
+  if (!hasAlphanumeric) return wordCount;
+  if (onWord) onWord(wordStart, end, isLowercaseAscii);
+  return wordCount + 1;
+}
+
+export function findWords(text: string, range: Span = { start: 0, end: text.length }): Span[] {
+  const words: Span[] = [];
+  scanWords(text, range, (start, end) => words.push({ start, end }));
   return words;
 }
