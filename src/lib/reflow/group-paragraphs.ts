@@ -1,24 +1,27 @@
 import { areLinesCapitalized } from '../analysis/paragraphs';
 import { measureWrapWidth } from './detect-wrapping';
-import { isFullLine, type SourceLine } from './source-lines';
+import { getPercentile, isFullLine, isInnerLine, type SourceLine } from './source-lines';
 
-export interface LineGroup {
-  readonly lines: SourceLine[];
+interface LineGroup {
+  readonly lines: readonly SourceLine[];
   /** False for verse, lists and addresses, whose line breaks are deliberate. */
   readonly isProse: boolean;
 }
 
 /** Up to this many full lines may all begin with a capital by chance. */
 const MAX_CAPITALIZED_PROSE_LINES = 3;
+/** Fewer short lines than this, without capitals, are carelessly wrapped prose. */
+const MIN_LOWERCASE_VERSE_LINES = 3;
+/** Blank lines are page breaks if more than this share of the paragraph ends have none. */
+const MAX_UNMARKED_SHARE = 0.2;
+/** A line is short if it has more room for the next word than all but this share of full lines. */
+const SHORT_LINE_PERCENTILE = 0.03;
 
-/** Splits `items` wherever `isBoundary` holds for an item and the next. */
-function splitGroups<Item>(
-  items: readonly Item[],
-  isBoundary: (item: Item, next: Item) => boolean,
-): Item[][] {
+/** Splits `items` after each one for which `isLast` holds. */
+function splitAfter<Item>(items: readonly Item[], isLast: (item: Item, next: Item) => boolean) {
   const groups: Item[][] = [];
   items.forEach((item, index) => {
-    if (index === 0 || isBoundary(items[index - 1]!, item)) groups.push([]);
+    if (index === 0 || isLast(items[index - 1]!, item)) groups.push([]);
     groups[groups.length - 1]!.push(item);
   });
   return groups;
@@ -26,36 +29,59 @@ function splitGroups<Item>(
 
 /** Returns false where blank lines are absent or only mark page breaks. */
 function doBlankLinesEndParagraphs(lines: readonly SourceLine[], width: number): boolean {
-  const paragraphStarts = lines.filter((line, index) => {
-    const previous = lines[index - 1];
-    return previous?.endsSentence && !isFullLine(previous, line, width);
-  });
-  const markedCount = paragraphStarts.filter((line) => line.isAfterBlankLine).length;
-  return markedCount >= paragraphStarts.length - markedCount;
+  const endLines = lines
+    .slice(0, -1)
+    .filter((line) => line.endsSentence && !isFullLine(line, width));
+  const unmarkedCount = endLines.filter((line) => !line.isBeforeBlankLine).length;
+  return unmarkedCount <= endLines.length * MAX_UNMARKED_SHARE;
 }
 
-function isProse(body: string, lines: readonly SourceLine[], width: number): boolean {
-  const fullCount = lines
-    .slice(1)
-    .filter((next, index) => isFullLine(lines[index]!, next, width)).length;
-  if (areLinesCapitalized(body, lines)) {
-    return lines.length <= MAX_CAPITALIZED_PROSE_LINES && fullCount === lines.length - 1;
-  }
-  // A block quotation may be wrapped at a narrower width of its own.
-  return fullCount > 0 || measureWrapWidth(body, lines) !== null;
+function splitAtBlankLines(lines: readonly SourceLine[], width: number): SourceLine[][] {
+  return splitAfter(lines, (line) => {
+    const isPageBreak = !line.endsSentence && line.isBeforeLowercase && isFullLine(line, width);
+    return line.isBeforeBlankLine && !isPageBreak;
+  });
+}
+
+function splitAtShortLines(lines: readonly SourceLine[], width: number): SourceLine[][] {
+  const fullLines = lines.filter((line) => isInnerLine(line) && isFullLine(line, width));
+  const minFullColumnCount = getPercentile(
+    fullLines.map((line) => line.extendedColumnCount),
+    SHORT_LINE_PERCENTILE,
+  );
+  return splitAfter(lines, (line) => {
+    const isFull = isFullLine(line, width);
+    if (line.endsSentence) return !isFull || line.extendedColumnCount < minFullColumnCount;
+    // A heading or a line of verse is short, and no sentence runs on from it.
+    return !isFull && (line.isBeforeBlankLine || !line.isBeforeLowercase);
+  });
 }
 
 /** Without blank lines, a stanza shows as a run of short lines that mostly end no sentence. */
 function mergeStanzas(groups: readonly SourceLine[][]): SourceLine[][] {
-  const runs = splitGroups(
+  const runs = splitAfter(
     groups,
-    (group, next) => group.length > 1 || next.length > 1 || next[0]!.isAfterBlankLine,
+    (group, next) => group.length > 1 || next.length > 1 || group[0]!.isBeforeBlankLine,
   );
   return runs.flatMap((run) => {
     const lines = run.flat();
-    const openCount = lines.filter((line) => !line.endsSentence).length;
-    return openCount >= Math.max(lines.length / 2, 2) ? [lines] : run;
+    const runOnCount = lines.filter((line) => !line.endsSentence).length;
+    return runOnCount > 1 && runOnCount >= lines.length / 2 ? [lines] : run;
   });
+}
+
+function isProse(body: string, lines: readonly SourceLine[], width: number): boolean {
+  const brokenLines = lines.slice(0, -1);
+  const isFull = (line: SourceLine) => isFullLine(line, width);
+  if (areLinesCapitalized(body, lines)) {
+    return lines.length <= MAX_CAPITALIZED_PROSE_LINES && brokenLines.every(isFull);
+  }
+  return (
+    lines.length < MIN_LOWERCASE_VERSE_LINES ||
+    brokenLines.some(isFull) ||
+    // A block quotation may be wrapped at a narrower width of its own.
+    measureWrapWidth(body, lines) !== null
+  );
 }
 
 /** Groups the `lines` of a body that is wrapped at `width` into the paragraphs that they were. */
@@ -64,16 +90,8 @@ export function groupParagraphs(
   lines: readonly SourceLine[],
   width: number,
 ): LineGroup[] {
-  const endsAtBlankLine = (line: SourceLine, next: SourceLine) => {
-    const isPageBreak = !line.endsSentence && next.startsLowercase && isFullLine(line, next, width);
-    return next.isAfterBlankLine && !isPageBreak;
-  };
-  const endsAtShortLine = (line: SourceLine, next: SourceLine) =>
-    !isFullLine(line, next, width) &&
-    (line.endsSentence || !next.startsLowercase || next.isAfterBlankLine);
-
   const groups = doBlankLinesEndParagraphs(lines, width)
-    ? splitGroups(lines, endsAtBlankLine)
-    : mergeStanzas(splitGroups(lines, endsAtShortLine));
+    ? splitAtBlankLines(lines, width)
+    : mergeStanzas(splitAtShortLines(lines, width));
   return groups.map((group) => ({ lines: group, isProse: isProse(body, group, width) }));
 }

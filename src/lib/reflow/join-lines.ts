@@ -60,7 +60,6 @@ export function joinLines(body: string): string {
   let copiedEnd = 0;
 
   for (const { lines, isProse } of groupParagraphs(body, readSourceLines(body), width)) {
-    if (copiedEnd > 0 && !lines[0]!.isAfterBlankLine) parts.push(lineBreak);
     lines.forEach((line, index) => {
       const next = lines[index + 1];
       if (index === 0 || !isProse) parts.push(body.slice(copiedEnd, line.start));
@@ -69,6 +68,7 @@ export function joinLines(body: string): string {
           ? formatJoinedLine(body, line, next, hasWord)
           : body.slice(line.start, line.end),
       );
+      if (!next && !line.isBeforeBlankLine) parts.push(lineBreak);
       copiedEnd = line.end;
     });
   }

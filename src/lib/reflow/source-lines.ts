@@ -9,18 +9,22 @@ import {
 import { findClass, trimSpan } from '../text/scan';
 import type { Span } from '../text/span';
 
-/** A trimmed line that is not blank, with what tells a wrap from a deliberate break. */
+/** A trimmed line that is not blank, with what tells a wrap after it from a deliberate break. */
 export interface SourceLine extends Span {
   /** Includes the indentation, as the wrap width does. */
   readonly columnCount: number;
-  readonly firstWordLength: number;
-  readonly startsLowercase: boolean;
+  /** The width that the line would need to hold the first word of the next line too. */
+  readonly extendedColumnCount: number;
   readonly endsSentence: boolean;
-  readonly isAfterBlankLine: boolean;
+  readonly isBeforeLowercase: boolean;
+  /** Also true for the last line. */
+  readonly isBeforeBlankLine: boolean;
 }
 
 /** In a proportional font, full lines differ in length by about a tenth. */
 const MIN_FULL_RATIO = 0.88;
+/** A line this much longer than the width is a paragraph that was never wrapped. */
+const MAX_FULL_RATIO = 1.5;
 
 /** Returns whether a terminator lies after the last letter or digit of `line`. */
 function endsWithTerminator(body: string, { start, end }: Span): boolean {
@@ -30,29 +34,48 @@ function endsWithTerminator(body: string, { start, end }: Span): boolean {
   return false;
 }
 
-export function readSourceLines(body: string): SourceLine[] {
-  const lines: SourceLine[] = [];
-  let isAfterBlankLine = false;
-  for (const line of splitLines(body)) {
-    const { start, end } = trimSpan(body, line);
-    if (start < end) {
-      const firstSpace = findClass(body, start, end, WHITESPACE);
-      lines.push({
-        start,
-        end,
-        columnCount: end - line.start,
-        firstWordLength: (firstSpace === -1 ? end : firstSpace) - start,
-        startsLowercase: hasClass(body, findClass(body, start, end, ALPHANUMERIC), LOWERCASE),
-        endsSentence: endsWithTerminator(body, { start, end }),
-        isAfterBlankLine,
-      });
-    }
-    isAfterBlankLine = start === end;
-  }
-  return lines;
+function getFirstWordLength(body: string, { start, end }: Span): number {
+  const spaceIndex = findClass(body, start, end, WHITESPACE);
+  return (spaceIndex === -1 ? end : spaceIndex) - start;
 }
 
-/** Returns whether `line` had no room for the first word of `next` at the wrap `width`. */
-export function isFullLine(line: SourceLine, next: SourceLine, width: number): boolean {
-  return line.columnCount + 1 + next.firstWordLength >= width * MIN_FULL_RATIO;
+function startsWithLowercase(body: string, { start, end }: Span): boolean {
+  return hasClass(body, findClass(body, start, end, ALPHANUMERIC), LOWERCASE);
+}
+
+export function readSourceLines(body: string): SourceLine[] {
+  const lines: { span: Span; lineIndex: number; columnCount: number }[] = [];
+  splitLines(body).forEach((line, lineIndex) => {
+    const span = trimSpan(body, line);
+    if (span.start < span.end) lines.push({ span, lineIndex, columnCount: span.end - line.start });
+  });
+  return lines.map(({ span, lineIndex, columnCount }, index) => {
+    const next = lines[index + 1];
+    return {
+      start: span.start,
+      end: span.end,
+      columnCount,
+      extendedColumnCount: columnCount + (next ? 1 + getFirstWordLength(body, next.span) : 0),
+      endsSentence: endsWithTerminator(body, span),
+      isBeforeLowercase: next !== undefined && startsWithLowercase(body, next.span),
+      isBeforeBlankLine: next?.lineIndex !== lineIndex + 1,
+    };
+  });
+}
+
+/** Returns whether `line` had no room for the next word at the wrap `width`. */
+export function isFullLine(line: SourceLine, width: number): boolean {
+  return (
+    line.extendedColumnCount >= width * MIN_FULL_RATIO && line.columnCount <= width * MAX_FULL_RATIO
+  );
+}
+
+/** Returns whether `line` cannot be the last of a paragraph, so that its length shows the width. */
+export function isInnerLine(line: SourceLine): boolean {
+  return !line.endsSentence && !line.isBeforeBlankLine;
+}
+
+/** Returns the value that `share` of `values` lie below, or 0 if there are none. */
+export function getPercentile(values: readonly number[], share: number): number {
+  return Uint32Array.from(values).sort()[Math.floor(values.length * share)] ?? 0;
 }
