@@ -5,15 +5,10 @@ import { ECHO_MIN_LETTERS, ECHO_MIN_OCCURRENCES } from './thresholds';
 import type { Echo, Spelling } from './types';
 import { isFunctionWord } from './word-lists';
 
-function getEchoWord({ form }: Spelling): string {
-  const word = form.toLowerCase();
-  return word.includes("'") ? word.replaceAll("'", '') : word;
-}
-
 /** Returns the words of five or more letters that occur three or more times, commonest first. */
 export function findEchoes(allSpellings: readonly Spelling[]): Echo[] {
   const echoes: Echo[] = [];
-  groupBy(allSpellings, getEchoWord).forEach((spellings, word) => {
+  groupBy(allSpellings, ({ echoWord }) => echoWord).forEach((spellings, word) => {
     let count = 0;
     for (const { starts } of spellings) count += starts.length;
     if (count < ECHO_MIN_OCCURRENCES || !hasLetterCount(word, ECHO_MIN_LETTERS)) return;

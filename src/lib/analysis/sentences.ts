@@ -19,7 +19,6 @@ const CLOSING_PUNCTUATION = new Set(')]}_*');
 
 /** Returns the length of the closer at `index`, or 0 if there is none. */
 function getCloserLength(body: string, index: number, end: number): number {
-  if (index >= end) return 0;
   if (!hasClass(body, index, WHITESPACE)) {
     return hasClass(body, index, QUOTATION_MARK) || CLOSING_PUNCTUATION.has(body[index]!) ? 1 : 0;
   }
@@ -32,11 +31,12 @@ function getCloserLength(body: string, index: number, end: number): number {
 
 function skipClosers(body: string, start: number, end: number): number {
   let index = start;
-  for (;;) {
+  while (index < end) {
     const length = getCloserLength(body, index, end);
-    if (length === 0) return index;
+    if (length === 0) break;
     index += length;
   }
+  return index;
 }
 
 /** Returns the offsets at which a piece of `paragraph` ends; the last is `paragraph.end`. */

@@ -21,6 +21,17 @@ interface SpellingEntry extends Spelling {
   readonly token: NameToken | null;
 }
 
+function createEntry(word: string, start: number, isLowercaseAscii: boolean): SpellingEntry {
+  const form = isLowercaseAscii ? word : trimApostrophes(normalizeWord(word));
+  return {
+    form,
+    echoWord: isLowercaseAscii ? word : form.toLowerCase().replaceAll("'", ''),
+    length: word.length,
+    starts: [start],
+    token: isLowercaseAscii ? null : getNameToken(form),
+  };
+}
+
 /** Groups the words of `body` by their exact characters, so each spelling is normalized only once. */
 export function createSpellingCollector(body: string): SpellingCollector {
   const spellings: Spelling[] = [];
@@ -36,9 +47,7 @@ export function createSpellingCollector(body: string): SpellingCollector {
     if (entry) {
       entry.starts.push(start);
     } else {
-      const form = isLowercaseAscii ? word : trimApostrophes(normalizeWord(word));
-      const token = isLowercaseAscii ? null : getNameToken(form);
-      entry = { form, length: end - start, starts: [start], token };
+      entry = createEntry(word, start, isLowercaseAscii);
       entriesByWord.set(word, entry);
       spellings.push(entry);
     }

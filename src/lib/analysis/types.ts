@@ -18,6 +18,8 @@ export interface Sentence extends Span {
 export interface Spelling {
   /** The normal form without apostrophes at its ends. */
   readonly form: string;
+  /** `form` lowercased, without apostrophes. */
+  readonly echoWord: string;
   /** The length in the body, which may differ from that of `form`. */
   readonly length: number;
   /** The offset of every word with this spelling, in ascending order. */
