@@ -29,9 +29,14 @@ function splitAfter<Item>(items: readonly Item[], isLast: (item: Item, next: Ite
 
 /** Returns false where blank lines are absent or only mark page breaks. */
 function doBlankLinesEndParagraphs(lines: readonly SourceLine[], width: number): boolean {
+  if (!lines.slice(0, -1).some((line) => line.isBeforeBlankLine)) return false;
+  // The full line before it tells the end of a wrapped paragraph from verse or a narrow quotation.
   const endLines = lines
-    .slice(0, -1)
-    .filter((line) => line.endsSentence && !isFullLine(line, width));
+    .slice(1, -1)
+    .filter(
+      (line, index) =>
+        isFullLine(lines[index]!, width) && line.endsSentence && !isFullLine(line, width),
+    );
   const unmarkedCount = endLines.filter((line) => !line.isBeforeBlankLine).length;
   return unmarkedCount <= endLines.length * MAX_UNMARKED_SHARE;
 }

@@ -5,8 +5,8 @@ export const MAX_GRAPHEME_LENGTH = 32;
 
 const ZERO_WIDTH_JOINER = '\u200d';
 const REGIONAL_INDICATOR = /^[\u{1f1e6}-\u{1f1ff}]/u;
-/** Hangul vowel and final jamo, and halfwidth voicing marks: letters that compose like marks. */
-const CONJOINING_LETTER = /[\u1160-\u11ff\uff9e\uff9f]/;
+/** Two letters that compose as a mark does: Hangul with a jamo, or kana with a halfwidth voicing. */
+const COMPOSING_PAIR = /[\u1100-\u11ff\uac00-\ud7a3][\u1160-\u11ff]|\S[\uff9e\uff9f]/;
 /** The joiner, the skin tones, and the tags of a subdivision flag. */
 const EMOJI_EXTENSION = /^(?:\u200d|[\u{1f3fb}-\u{1f3ff}]|[\u{e0020}-\u{e007f}])/u;
 
@@ -19,8 +19,9 @@ export function isCharacterBoundary(text: string, offset: number): boolean {
 
 /** Returns whether normalization treats the text on the two sides of `offset` independently. */
 export function isNormalizationBoundary(text: string, offset: number): boolean {
-  if (!isCharacterBoundary(text, offset)) return false;
-  return !CONJOINING_LETTER.test(text.charAt(offset)) || hasClass(text, offset - 1, WHITESPACE);
+  return (
+    isCharacterBoundary(text, offset) && !COMPOSING_PAIR.test(text.slice(offset - 1, offset + 1))
+  );
 }
 
 /** A flag is a pair of regional indicators, so an odd count before `offset` means half a flag. */

@@ -17,6 +17,9 @@ export interface FoldedText extends OffsetMap {
 }
 
 const SPACE = 0x20;
+const SURROGATE = /[\ud800-\udfff]/;
+/** A base character that both marks and jamo attach to. */
+const HANGUL_BASE = '\u1100';
 /** Stays below the engines' limits on the number of arguments. */
 const DECODE_CHUNK_LENGTH = 8192;
 
@@ -33,6 +36,11 @@ function findClusterEnd(source: string, start: number): number {
   return end;
 }
 
+/** Returns false for a surrogate, a mark or a jamo, whose result depends on its neighbor. */
+function isStandalone(codeUnit: string): boolean {
+  return !SURROGATE.test(codeUnit) && isNormalizationBoundary(HANGUL_BASE + codeUnit, 1);
+}
+
 /** Returns `folding.foldCluster`, called once for each distinct cluster: `normalize` is slow. */
 function createClusterCache({ foldCluster, codeTable }: Folding): Folding['foldCluster'] {
   const results = new Map<string, string>();
@@ -47,11 +55,6 @@ function createClusterCache({ foldCluster, codeTable }: Folding): Folding['foldC
     }
     return result;
   };
-}
-
-/** Returns false for a surrogate or a mark, whose result depends on its neighbor. */
-function isStandalone(codeUnit: string): boolean {
-  return !/[\ud800-\udfff]/.test(codeUnit) && isNormalizationBoundary(`a${codeUnit}`, 1);
 }
 
 function growBuffer(codes: Uint16Array, minLength: number): Uint16Array {
