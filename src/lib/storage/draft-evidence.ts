@@ -12,6 +12,12 @@ function hasLine(lines: readonly EvidenceInput[], id: string): boolean {
   return lines.some((line) => line.id === id);
 }
 
+/** Compares the quotes too, since the offsets in a draft may predate an edit of the text. */
+function isCited(lines: readonly EvidenceInput[], line: EvidenceInput): boolean {
+  const equalQuotes = lines.filter(({ quote }) => quote === line.quote);
+  return hasLine(lines, line.id) || hasEvidenceSpan(equalQuotes, getEvidenceSpan(line));
+}
+
 /** Advances the base only for the saved lines that the editor has, since it may not show the rest. */
 export function getBaseEvidenceIds(
   savedLines: readonly EvidenceInput[],
@@ -34,10 +40,7 @@ export function mergeDraftEvidence(
     const baseId = baseIds[index] ?? null;
     if (savedLine.id === baseId) return;
 
-    const isAlreadyCited =
-      hasLine(mergedLines, savedLine.id) ||
-      (savedLine.found && hasEvidenceSpan(mergedLines, getEvidenceSpan(savedLine)));
-    const newLines = isAlreadyCited ? [] : [savedLine];
+    const newLines = isCited(mergedLines, savedLine) ? [] : [savedLine];
     mergedLines =
       baseId !== null && hasLine(mergedLines, baseId)
         ? mergedLines.flatMap((line) => (line.id === baseId ? newLines : [line]))

@@ -39,7 +39,7 @@ export interface Store {
   loadBody: (textId: string) => Promise<void>;
   /** A body offset, valid once the body is ready. */
   getScrollPosition: (textId: string) => number;
-  /** Never rejects, and notifies no listener. */
+  /** Never rejects, and notifies no listener. Ignored unless `getText` returns the text. */
   saveScrollPosition: (textId: string, offset: number) => Promise<void>;
 
   /** In descending `confidence`, then descending `updatedAt`, as is `getAllReadings`. */
