@@ -1,24 +1,22 @@
 import { findSentences } from '../analysis/sentences';
-import { isCharacterBoundary } from '../text/boundaries';
-import { QUOTATION_MARK, TERMINATOR } from '../text/character-classes';
+import { FORMAT, MARK, QUOTATION_MARK, TERMINATOR } from '../text/character-classes';
 import { skipBackward, skipForward } from '../text/scan';
 import { findSpanIndex, type Span } from '../text/span';
 import { findNextWord, findPreviousWord } from './adjacent-words';
 import type { Passage } from './build-passage';
 import { findLineEndRow, findLineStartRow } from './find-rows';
 
+/** These belong to the character before them, and a quote never separates them from it. */
+const ATTACHED = MARK | FORMAT;
+
 /** Returns where a selection that begins with `word` starts: before its quotation marks. */
 function getSelectionStart(body: string, word: Span): number {
-  let start = skipBackward(body, 0, word.start, QUOTATION_MARK);
-  while (!isCharacterBoundary(body, start)) start--;
-  return start;
+  return skipBackward(body, 0, skipForward(body, word.start, word.end, ATTACHED), QUOTATION_MARK);
 }
 
 /** Returns where a selection that closes with `word` ends: after its terminators and quotes. */
 function getSelectionEnd(body: string, word: Span): number {
-  let end = skipForward(body, word.end, body.length, QUOTATION_MARK | TERMINATOR);
-  while (!isCharacterBoundary(body, end)) end++;
-  return end;
+  return skipForward(body, word.end, body.length, QUOTATION_MARK | TERMINATOR | ATTACHED);
 }
 
 /** Returns the first sentence that ends after `offset`, or null after the last one. */
@@ -67,7 +65,7 @@ function moveStart(passage: Passage, selection: Span, direction: -1 | 1): Span {
   const firstWord = findNextWord(passage, selection.start);
   const word =
     direction === -1
-      ? findPreviousWord(passage, selection.start)
+      ? findPreviousWord(passage, (firstWord ?? selection).start)
       : firstWord && findNextWord(passage, firstWord.end);
   if (!word || word.start >= selection.end) return selection;
   return { start: getSelectionStart(passage.body, word), end: selection.end };
