@@ -15,7 +15,7 @@ function hasLine(lines: readonly EvidenceInput[], id: string): boolean {
 /** Compares the quotes too, since the offsets in a draft may predate an edit of the text. */
 function isCited(lines: readonly EvidenceInput[], line: EvidenceInput): boolean {
   const equalQuotes = lines.filter(({ quote }) => quote === line.quote);
-  return hasLine(lines, line.id) || hasEvidenceSpan(equalQuotes, getEvidenceSpan(line));
+  return hasEvidenceSpan(equalQuotes, getEvidenceSpan(line));
 }
 
 /** Advances the base only for the saved lines that the editor has, since it may not show the rest. */
@@ -35,12 +35,13 @@ export function mergeDraftEvidence(
   draftLines: readonly EvidenceInput[],
   baseIds: BaseIds,
 ): readonly EvidenceInput[] {
+  const unsavedLines = draftLines.filter(({ id }) => !baseIds.includes(id));
   let mergedLines = draftLines;
   savedLines.forEach((savedLine, index) => {
     const baseId = baseIds[index] ?? null;
     if (savedLine.id === baseId) return;
 
-    const newLines = isCited(mergedLines, savedLine) ? [] : [savedLine];
+    const newLines = isCited(unsavedLines, savedLine) ? [] : [savedLine];
     mergedLines =
       baseId !== null && hasLine(mergedLines, baseId)
         ? mergedLines.flatMap((line) => (line.id === baseId ? newLines : [line]))

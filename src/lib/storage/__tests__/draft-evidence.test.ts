@@ -51,6 +51,15 @@ describe('a draft of a Reading whose saved lines are lamp and door', () => {
     expect(getDraftLineIds(store)).toEqual(['rain', 'lamp']);
   });
 
+  it('shows a replacement that has the span of the line it replaces', async () => {
+    const { store } = await openSampleLibrary();
+    await saveDraftLines(store, [DOOR_LINE, LAMP_LINE]);
+
+    await store.replaceEvidence('reading-1', 'door', createLine('new-door', DOOR));
+
+    expect(getDraftLineIds(store)).toEqual(['new-door', 'lamp']);
+  });
+
   it('appends the replacement of a line that the draft removed', async () => {
     const { store } = await openSampleLibrary();
     await saveDraftLines(store, [DOOR_LINE]);
