@@ -7,7 +7,7 @@ import { findSpanIndex, type Span } from '../text/span';
 import { matchAnchoredQuote, matchPastedQuote } from './match-quote';
 import { hasSameContext } from './quote-anchor';
 
-export interface QuoteMatch extends Span {
+interface QuoteMatch extends Span {
   /** The paragraph in which the match starts. */
   readonly paragraphIndex: number;
 }

@@ -2,7 +2,7 @@ import type { Span } from '../text/span';
 import type { Passage } from './build-passage';
 import { findLineStartRow } from './find-rows';
 
-export interface SpanLocation {
+interface SpanLocation {
   readonly firstParagraphIndex: number;
   readonly lastParagraphIndex: number;
   /** Null unless both ends lie in numbered lines of one poem. */

@@ -67,7 +67,7 @@ function moveStart(passage: Passage, selection: Span, direction: -1 | 1): Span {
     direction === -1
       ? findPreviousWord(passage, (firstWord ?? selection).start)
       : firstWord && findNextWord(passage, firstWord.end);
-  if (!word || word.start >= selection.end) return selection;
+  if (!word || word.end > selection.end) return selection;
   return { start: getSelectionStart(passage.body, word), end: selection.end };
 }
 

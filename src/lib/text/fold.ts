@@ -5,7 +5,7 @@ import { skipForward } from './scan';
 import type { Span } from './span';
 
 /** A rule that gives the same form to text that should match. */
-export interface Folding {
+interface Folding {
   /** Folds one character with its marks. Whitespace must fold to one space. */
   readonly foldCluster: (cluster: string) => string;
   /** The result for each code unit known to fold to one code unit, else 0; filled on first use. */
