@@ -60,7 +60,8 @@ function findPieceEnds(body: string, paragraph: Span): number[] {
  */
 export function findSentences(body: string, paragraph: Span): Span[] {
   const pieceEnds = findPieceEnds(body, paragraph);
-  if (pieceEnds.length === 1) return [{ start: paragraph.start, end: paragraph.end }];
+  const wholeParagraph = { start: paragraph.start, end: paragraph.end };
+  if (pieceEnds.length === 1) return [wholeParagraph];
 
   const sentences: { start: number; end: number }[] = [];
   let pieceStart = paragraph.start;
@@ -74,5 +75,5 @@ export function findSentences(body: string, paragraph: Span): Span[] {
     }
     pieceStart = end;
   }
-  return sentences.length > 0 ? sentences : [{ start: paragraph.start, end: paragraph.end }];
+  return sentences.length > 0 ? sentences : [wholeParagraph];
 }

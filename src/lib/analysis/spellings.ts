@@ -32,7 +32,7 @@ function createEntry(word: string, start: number, isLowercaseAscii: boolean): Sp
   };
 }
 
-/** Groups the words of `body` by their exact characters, so each spelling is normalized only once. */
+/** Groups the words of `body` by their exact characters, to normalize each spelling once. */
 export function createSpellingCollector(body: string): SpellingCollector {
   const spellings: Spelling[] = [];
   const capitalizedWords: CapitalizedWord[] = [];

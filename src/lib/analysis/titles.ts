@@ -3,11 +3,12 @@ import {
   hasClass,
   HYPHEN,
   LETTER,
+  LOWERCASE,
   UPPERCASE,
   WHITESPACE,
   WORD_CHARACTER,
 } from '../text/character-classes';
-import { findClass, skipBackward, skipForward } from '../text/scan';
+import { skipBackward, skipForward } from '../text/scan';
 import type { Span } from '../text/span';
 import { normalizeWord } from './normal-form';
 import { ABBREVIATED_TITLES } from './word-lists';
@@ -22,9 +23,10 @@ function isTitleWord(word: string): boolean {
 /** Returns whether `index` holds the period of an abbreviated title that a word follows. */
 export function isTitlePeriod(body: string, paragraph: Span, index: number): boolean {
   if (body[index] !== '.') return false;
-  const start = skipBackward(body, paragraph.start, index, WORD_CHARACTER | HYPHEN);
-  if (findClass(body, start, index, UPPERCASE) === -1) return false;
+  // Most periods follow a lowercase word, which is quick to rule out.
+  if (body[skipBackward(body, paragraph.start, index, LOWERCASE) - 1] === ' ') return false;
 
+  const start = skipBackward(body, paragraph.start, index, WORD_CHARACTER | HYPHEN);
   const word = findWords(body, { start, end: index }).pop();
   if (word?.end !== index || body[word.start - 1] === '.') return false;
   if (!isTitleWord(body.slice(word.start, word.end))) return false;

@@ -129,6 +129,11 @@ describe('names', () => {
     ],
     ['shows a name that is always uppercase as it is', 'We saw HORATIO there.', [['HORATIO', 1]]],
     ['counts a word after a colon without whitespace', 'See page:Anna there.', [['Anna', 1]]],
+    [
+      'joins tokens with format characters at their ends',
+      'We saw Miss\u2060 \u2060Vane.',
+      [['Miss Vane', 1]],
+    ],
     ['counts a name in emphasis marks', 'We saw _Anna_ there.', [['Anna', 1]]],
   ])('%s', (_name, body, expected) => {
     expect(analyzeText(body).names.map(({ name, count }) => [name, count])).toEqual(expected);
