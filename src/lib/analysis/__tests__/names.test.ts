@@ -134,6 +134,12 @@ describe('names', () => {
       'We saw Miss\u2060 \u2060Vane.',
       [['Miss Vane', 1]],
     ],
+    ['counts an uppercase possessive as a mention', 'We saw Anna and ANNA’S hat.', [['Anna', 2]]],
+    [
+      'does not take a word for a title without whitespace after its period',
+      'Il voit M.Bovary.',
+      [['Bovary', 1]],
+    ],
     ['counts a name in emphasis marks', 'We saw _Anna_ there.', [['Anna', 1]]],
   ])('%s', (_name, body, expected) => {
     expect(analyzeText(body).names.map(({ name, count }) => [name, count])).toEqual(expected);

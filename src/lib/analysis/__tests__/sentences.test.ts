@@ -38,7 +38,7 @@ describe('sentences', () => {
     ['gives a paragraph without words one sentence', '. . . !', [0]],
     ['does not end a sentence at an uppercase title', 'MRS. GRAY sat.', [3]],
     ['does not end a sentence at a title in single quotation marks', "'Mr. Gray sat.'", [3]],
-    ['ends a sentence at a lowercase title', 'It was 4 m. Then more.', [4, 2]],
+    ['ends a sentence at a lowercase title', 'It was 4\u00a0m. Then more.', [4, 2]],
     ['ends a sentence at a title before a digit', 'On Main St. 12 cars stood.', [3, 3]],
     ['ends a sentence at a title before a closer', '“Yes, Dr.” He left.', [2, 2]],
     ['ends a sentence at a title with several periods', 'Well, Mr... Gray.', [2, 1]],

@@ -9,6 +9,7 @@ describe('updateWordCount', () => {
     ['a space that splits a word', 'a darknight', 'a dark night', 3],
     ['a deletion that joins two words', 'a dark night', 'a darknight', 2],
     ['a second hyphen that makes a dash', 'well-read', 'well--read', 2],
+    ['a deletion after a hyphen and apostrophes', "a-''b", "a-''", 1],
     ['a repeated word', 'so so', 'so so so', 3],
     ['a change to the second half of a surrogate pair', 'a\ud835\udec0b', 'a\ud835\udec1b', 2],
     ['a change to the first half of a surrogate pair', 'a\ud801\udc00b', 'a\ud83d\udc00b', 2],
