@@ -4,7 +4,7 @@ import { findSpanIndex, type Span } from '../text/span';
 import { groupBy } from './group-by';
 import type { Analysis, Echo, Sentence } from './types';
 
-export interface SentenceOccurrences {
+interface SentenceOccurrences {
   readonly sentence: Sentence;
   readonly spans: Span[];
 }

@@ -7,7 +7,7 @@ export interface ParagraphRange extends Span {
   readonly isVerse: boolean;
 }
 
-export interface ParagraphSplit {
+interface ParagraphSplit {
   readonly paragraphs: ParagraphRange[];
   /** True when the body has several lines and no blank line, so that each line is a paragraph. */
   readonly hasLineParagraphs: boolean;

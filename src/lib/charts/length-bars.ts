@@ -1,4 +1,4 @@
-export interface LengthBar {
+interface LengthBar {
   /** From 0 to 1. */
   readonly height: number;
   readonly isFlagged: boolean;
