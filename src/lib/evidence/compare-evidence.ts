@@ -3,7 +3,7 @@ import type { Evidence } from '../records';
 import { doSpansOverlap, type Span } from '../text/span';
 import { getEvidenceSpan } from './evidence-line';
 
-type ComparisonSide = 'A' | 'B';
+export type ComparisonSide = 'A' | 'B';
 
 export interface ComparisonLine {
   readonly evidence: Evidence;

@@ -1,6 +1,6 @@
 import { findGraphemeBoundary } from './boundaries';
 
-const WHITESPACE_RUNS = /\p{White_Space}+/gu;
+export const WHITESPACE_RUNS = /\p{White_Space}+/gu;
 
 /** Returns `text` trimmed, with one space for each run of whitespace or line breaks. */
 export function collapseWhitespace(text: string): string {

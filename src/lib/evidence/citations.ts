@@ -1,0 +1,23 @@
+import type { EvidenceInput, Reading } from '../records';
+import { doSpansOverlap, type Span } from '../text/span';
+import { getEvidenceSpan } from './evidence-line';
+
+/** Returns the spans of the lines that are in the current text. */
+export function getFoundSpans(evidence: readonly EvidenceInput[]): Span[] {
+  return evidence.filter(({ found }) => found).map(getEvidenceSpan);
+}
+
+/** Returns the Readings that quote any part of `span`. */
+export function findCitingReadings(readings: readonly Reading[], span: Span): Reading[] {
+  return readings.filter(({ evidence }) =>
+    getFoundSpans(evidence).some((quotedSpan) => doSpansOverlap(quotedSpan, span)),
+  );
+}
+
+export function getAllEvidence(readings: readonly Reading[]) {
+  return readings.flatMap(({ evidence }) => evidence);
+}
+
+export function countFlaggedLines(evidence: readonly EvidenceInput[]): number {
+  return evidence.filter(({ found }) => !found).length;
+}
