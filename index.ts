@@ -1,0 +1,7 @@
+import '@expo/metro-runtime';
+
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { registerApp } from '@/register-app';
+
+registerApp(AsyncStorage);

@@ -1,0 +1,13 @@
+import { useLocalSearchParams } from 'expo-router';
+
+import { AnalyzedTextLoader } from '@/components/insights/analysis-loader';
+import { LengthList } from '@/components/insights/length-list';
+
+export default function SilencesRoute() {
+  const { textId } = useLocalSearchParams<{ textId: string }>();
+  return (
+    <AnalyzedTextLoader textId={textId}>
+      {(analyzedText) => <LengthList {...analyzedText} kind="silences" />}
+    </AnalyzedTextLoader>
+  );
+}

@@ -1,0 +1,33 @@
+import type { PropsWithChildren } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { space } from '@/constants/theme';
+import { useBarLayout } from '@/hooks/use-bar-layout';
+
+import { GradientFill } from '../ui/gradient-fill';
+
+/** Floats its children in a row at the bottom of the screen, over a fade. */
+export function BarFrame({ children }: PropsWithChildren) {
+  const { bottomOffset, sideMargin, gap } = useBarLayout();
+  return (
+    <View
+      style={[styles.frame, { gap, paddingHorizontal: sideMargin, paddingBottom: bottomOffset }]}
+    >
+      <GradientFill name="bottomEdge" />
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    paddingTop: space.xxl,
+    pointerEvents: 'box-none',
+  },
+});

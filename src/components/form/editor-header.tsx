@@ -1,0 +1,46 @@
+import type { PropsWithChildren } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { maxFontScale, space } from '@/constants/theme';
+
+import { navigateBack } from '../navigation/routes';
+import { AppText } from '../ui/app-text';
+import { Touchable } from '../ui/touchable';
+
+/** Cancel, a centered title, and the screen's action in `children`. */
+export function EditorHeader({ title, children }: PropsWithChildren<{ title: string }>) {
+  return (
+    <View style={styles.header}>
+      <View style={styles.leading}>
+        <Touchable aria-label="Cancel" onPress={navigateBack} style={styles.cancel}>
+          <AppText variant="control" tone="textMuted" maxFontSizeMultiplier={maxFontScale.title}>
+            Cancel
+          </AppText>
+        </Touchable>
+      </View>
+      <AppText
+        role="heading"
+        variant="button"
+        maxFontSizeMultiplier={maxFontScale.compact}
+        style={styles.title}
+      >
+        {title}
+      </AppText>
+      <View style={styles.trailing}>{children}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.margin,
+    paddingVertical: space.sm,
+  },
+  leading: { flexGrow: 1, minWidth: '24%', alignItems: 'flex-start' },
+  trailing: { flexGrow: 1, minWidth: '24%', alignItems: 'flex-end' },
+  title: { flexShrink: 1, textAlign: 'center' },
+  cancel: { justifyContent: 'center' },
+});

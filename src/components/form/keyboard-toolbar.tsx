@@ -1,0 +1,91 @@
+import { createContext, use, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { InputAccessoryView, Keyboard, Platform, StyleSheet, View } from 'react-native';
+
+import { color, size, space } from '@/constants/theme';
+
+import { Chip } from '../ui/chip';
+import { surfaces } from '../ui/surfaces';
+
+interface ToolbarState {
+  /** Shown at the toolbar's start, with the keyboard up or down. */
+  status: ReactNode;
+  focusedFieldId: string | null;
+  setFocusedFieldId: (update: (fieldId: string | null) => string | null) => void;
+}
+
+const ToolbarContext = createContext<ToolbarState | null>(null);
+
+export function KeyboardToolbarProvider({
+  status,
+  children,
+}: PropsWithChildren<{ status: ReactNode }>) {
+  const [focusedFieldId, setFocusedFieldId] = useState<string | null>(null);
+  return (
+    <ToolbarContext value={{ status, focusedFieldId, setFocusedFieldId }}>
+      {children}
+    </ToolbarContext>
+  );
+}
+
+export function useKeyboardToolbar(): ToolbarState {
+  const toolbar = use(ToolbarContext);
+  if (!toolbar) {
+    throw new Error('useKeyboardToolbar requires a KeyboardToolbarProvider ancestor');
+  }
+  return toolbar;
+}
+
+/** The toolbar on iOS, where an accessory view binds to exactly one field. */
+export function FieldAccessory({ fieldId }: { fieldId: string }) {
+  const { focusedFieldId } = useKeyboardToolbar();
+  if (Platform.OS !== 'ios') {
+    return null;
+  }
+  return (
+    <InputAccessoryView nativeID={fieldId} backgroundColor={color.surface}>
+      <View style={[surfaces.divided, styles.toolbar]}>
+        {focusedFieldId === fieldId && <ToolbarContent />}
+      </View>
+    </InputAccessoryView>
+  );
+}
+
+/** The toolbar at the editor's bottom edge. On iOS the accessory view replaces it while typing. */
+export function EditorFooter({ bottomInset }: { bottomInset: number }) {
+  const { focusedFieldId } = useKeyboardToolbar();
+  if (Platform.OS === 'ios' && focusedFieldId !== null) {
+    return <View style={{ height: bottomInset }} />;
+  }
+  return (
+    <View style={[surfaces.divided, styles.footer, { paddingBottom: bottomInset }]}>
+      <View style={styles.toolbar}>
+        <ToolbarContent />
+      </View>
+    </View>
+  );
+}
+
+function ToolbarContent() {
+  const { status, focusedFieldId } = useKeyboardToolbar();
+  return (
+    <>
+      <View style={styles.status}>{status}</View>
+      {focusedFieldId !== null && (
+        <Chip icon="chevron-down" label="Hide keyboard" onPress={() => Keyboard.dismiss()} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { backgroundColor: color.surface },
+  toolbar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    minHeight: size.control,
+    paddingLeft: space.margin,
+    paddingRight: space.md,
+  },
+  status: { flex: 1 },
+});

@@ -1,0 +1,69 @@
+import type { PropsWithChildren } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { MESSAGE } from '@/constants/messages';
+import { size, space, type ColorName } from '@/constants/theme';
+import { formatNumber } from '@/lib/format/format-count';
+
+import { AppText } from '../ui/app-text';
+import { Icon } from '../ui/icon';
+import { surfaces } from '../ui/surfaces';
+import { Touchable } from '../ui/touchable';
+
+interface InsightCardProps {
+  title: string;
+  rule: string;
+  count: number;
+  tone: ColorName;
+  /** The chart's text equivalent. */
+  chartSummary: string;
+  onPress: () => void;
+}
+
+/** One count with its rule. `children` is its chart. */
+export function InsightCard({
+  title,
+  rule,
+  count,
+  tone,
+  chartSummary,
+  onPress,
+  children,
+}: PropsWithChildren<InsightCardProps>) {
+  return (
+    <Touchable
+      aria-label={`${title}, ${formatNumber(count)}, ${rule}`}
+      accessibilityHint={count === 0 ? MESSAGE.noneFound : chartSummary}
+      onPress={onPress}
+      style={[surfaces.card, styles.card]}
+    >
+      <View style={styles.summary}>
+        <AppText variant="figure" tone={count === 0 ? 'textMuted' : tone} style={styles.count}>
+          {formatNumber(count)}
+        </AppText>
+        <View style={styles.labels}>
+          <AppText variant="titleSmall">{title}</AppText>
+          <AppText variant="caption" tone="textMuted">
+            {rule}
+          </AppText>
+        </View>
+        <Icon name="chevron-right" />
+      </View>
+      {count === 0 ? (
+        <AppText variant="quoteSmall" tone="textMuted" style={[surfaces.divided, styles.none]}>
+          {MESSAGE.noneFound}
+        </AppText>
+      ) : (
+        children
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: space.md },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  count: { minWidth: size.figureColumn },
+  labels: { flex: 1 },
+  none: { paddingTop: space.md },
+});

@@ -1,0 +1,44 @@
+import { MESSAGE } from '@/constants/messages';
+import { space } from '@/constants/theme';
+import { formatCount } from '@/lib/format/format-count';
+import type { Span } from '@/lib/text/span';
+
+import { ListScreen } from '../navigation/list-screen';
+import { StatusMessage } from '../ui/status-message';
+import type { AnalyzedText } from './analysis-loader';
+import { SpanCard } from './span-card';
+
+const LISTS = {
+  tensions: { title: 'Tensions', noun: 'sentence', rule: 'more than 25 words', tone: 'tension' },
+  silences: { title: 'Silences', noun: 'paragraph', rule: 'fewer than 15 words', tone: 'silence' },
+} as const;
+
+/** The Insight List of Tensions or of Silences. */
+export function LengthList({
+  text,
+  passage,
+  analysis,
+  kind,
+}: AnalyzedText & { kind: keyof typeof LISTS }) {
+  const { title, noun, rule, tone } = LISTS[kind];
+  const items: readonly (Span & { words: number })[] = analysis[kind];
+
+  return (
+    <ListScreen
+      overline={text.title}
+      title={title}
+      subtitle={`${formatCount(items.length, noun)} of ${rule}`}
+      items={items}
+      gap={space.md}
+      emptyState={<StatusMessage icon="bar-chart-2" title={MESSAGE.noneFound} />}
+      renderItem={(item) => (
+        <SpanCard
+          text={text}
+          passage={passage}
+          span={item}
+          detail={{ text: formatCount(item.words, 'word'), tone }}
+        />
+      )}
+    />
+  );
+}

@@ -1,0 +1,77 @@
+import { useRecyclingState } from '@shopify/flash-list';
+import { StyleSheet, View } from 'react-native';
+
+import { space, type ColorName } from '@/constants/theme';
+import { formatLocation } from '@/lib/format/format-location';
+import { formatQuote } from '@/lib/format/format-quote';
+import { locateSpan } from '@/lib/passage/locate-span';
+import { splitLine } from '@/lib/passage/split-line';
+import type { Span } from '@/lib/text/span';
+
+import { SpanActions } from '../evidence/span-actions';
+import type { LoadedText } from '../navigation/text-loader';
+import { AppText } from '../ui/app-text';
+import { HighlightedText } from '../ui/highlighted-text';
+import { InlineAction } from '../ui/inline-action';
+import { surfaces } from '../ui/surfaces';
+
+interface SpanCardProps extends LoadedText {
+  /** A sentence or a paragraph. */
+  span: Span;
+  highlights?: readonly Span[];
+  detail?: { text: string; tone: ColorName };
+}
+
+/** Blocks shown at a time. One very tall Text can render blank on iOS. */
+const BLOCK_BATCH_SIZE = 5;
+
+/** A piece of the passage with its location, and the actions that lead back to it. */
+export function SpanCard({ text, passage, span, highlights = [], detail }: SpanCardProps) {
+  const [blockCount, setBlockCount] = useRecyclingState(BLOCK_BATCH_SIZE, [span.start]);
+  const blocks = splitLine(passage.body, span);
+  const { isVerse } = locateSpan(passage, span);
+
+  return (
+    <View style={surfaces.card}>
+      <View style={styles.header}>
+        <AppText variant="caption" tone="textMuted" style={styles.location}>
+          {formatLocation(passage, span)}
+        </AppText>
+        {detail && (
+          <AppText variant="captionStrong" tone={detail.tone}>
+            {detail.text}
+          </AppText>
+        )}
+      </View>
+      {blocks.slice(0, blockCount).map((block, index) => (
+        <HighlightedText
+          key={index}
+          variant="prose"
+          tone="textPassage"
+          text={passage.body}
+          range={block}
+          spans={highlights}
+          formatPiece={(piece) => formatQuote(piece, isVerse)}
+        />
+      ))}
+      {blocks.length > blockCount && (
+        <InlineAction
+          icon="chevron-down"
+          label="Show more"
+          onPress={() => setBlockCount(blockCount + BLOCK_BATCH_SIZE)}
+        />
+      )}
+      <SpanActions text={text} passage={passage} span={span} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    gap: space.md,
+    marginBottom: space.sm,
+  },
+  location: { flexShrink: 1 },
+});

@@ -1,0 +1,91 @@
+import type { PropsWithChildren } from 'react';
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { color, corners, size, space } from '@/constants/theme';
+import { useBarLayout } from '@/hooks/use-bar-layout';
+
+import { AppText } from '../ui/app-text';
+import { GradientFill } from '../ui/gradient-fill';
+import { surfaces } from '../ui/surfaces';
+
+interface OverlayProps {
+  title: string;
+  /** A dialog is centered; a sheet sits at the bottom. */
+  kind: 'dialog' | 'sheet';
+  /** Leaves the screen behind undimmed, for a control whose effect shows there. */
+  hasScrim?: boolean;
+  onClose: () => void;
+}
+
+/**
+ * A modal panel, open while mounted. iOS cannot present a modal while another is closing, so a
+ * flow of several steps changes the content of one Overlay.
+ */
+export function Overlay({
+  title,
+  kind,
+  hasScrim = true,
+  onClose,
+  children,
+}: PropsWithChildren<OverlayProps>) {
+  const insets = useSafeAreaInsets();
+  const { bottomOffset, sideMargin } = useBarLayout();
+  const isMotionReduced = useReducedMotion();
+  const margins = {
+    paddingTop: insets.top + space.lg,
+    paddingBottom: bottomOffset,
+    paddingHorizontal: sideMargin,
+  };
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      animationType={isMotionReduced ? 'none' : 'fade'}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.container}>
+        <Pressable
+          role="button"
+          aria-label="Close"
+          onPress={onClose}
+          style={[StyleSheet.absoluteFill, hasScrim && styles.scrim]}
+        />
+        <View style={[styles.area, kind === 'dialog' && styles.centeredArea, margins]}>
+          <View
+            onAccessibilityEscape={onClose}
+            style={[surfaces.floating, styles.panel, kind === 'dialog' && styles.dialog]}
+          >
+            <GradientFill name="raised" />
+            <ScrollView
+              alwaysBounceVertical={false}
+              showsVerticalScrollIndicator={false}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
+              <AppText role="heading" variant="titleDialog" numberOfLines={3}>
+                {title}
+              </AppText>
+              {children}
+            </ScrollView>
+          </View>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  scrim: { backgroundColor: color.scrim },
+  area: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  centeredArea: { justifyContent: 'center', alignItems: 'center' },
+  panel: { ...corners.dialog, flexShrink: 1 },
+  dialog: { width: '100%', maxWidth: size.dialogMaxWidth },
+  content: { gap: space.md, padding: space.margin },
+});

@@ -1,0 +1,96 @@
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
+
+import { duration } from '@/constants/theme';
+import { getAllEvidence, getFoundSpans } from '@/lib/evidence/citations';
+import type { Passage } from '@/lib/passage/build-passage';
+import { selectWord } from '@/lib/passage/selection';
+import type { Span } from '@/lib/text/span';
+import { useReadings } from '@/store/selectors';
+
+import { AddToReadingSheet } from '../evidence/add-to-reading-sheet';
+import { CitingReadingsSheet } from '../evidence/citing-readings-sheet';
+import type { PassageScrollProps } from './passage-list';
+import { PassageView, type FindVisibilityProps } from './passage-view';
+import { SelectionHint, useRetireSelectionHint } from './selection-hint';
+
+interface PassageReaderProps extends PassageScrollProps, FindVisibilityProps {
+  textId: string;
+  passage: Passage;
+  /** A span to land on. It is marked briefly, or selected if `isTargetSelected`. */
+  target?: Span | null;
+  isTargetSelected?: boolean;
+  bottomBar: ReactNode;
+}
+
+/** The passage for reading: highlights lead to their Readings, and a selection can be cited. */
+export function PassageReader({
+  textId,
+  passage,
+  target = null,
+  isTargetSelected = false,
+  bottomBar,
+  ...viewProps
+}: PassageReaderProps) {
+  const readings = useReadings(textId);
+  const evidenceSpans = useMemo(() => getFoundSpans(getAllEvidence(readings)), [readings]);
+  const [selection, setSelection] = useState(isTargetSelected ? target : null);
+  const [markedSpan, setMarkedSpan] = useState(isTargetSelected ? null : target);
+  const [isCiting, setIsCiting] = useState(false);
+  const [pressedEvidence, setPressedEvidence] = useState<{ span: Span; word: Span | null } | null>(
+    null,
+  );
+  useRetireSelectionHint(selection !== null);
+
+  useEffect(() => {
+    if (markedSpan) {
+      const timerId = setTimeout(() => setMarkedSpan(null), duration.spanMark);
+      return () => clearTimeout(timerId);
+    }
+  }, [markedSpan]);
+
+  function startSelection(word: Span) {
+    setPressedEvidence(null);
+    setSelection(selectWord(passage, null, word));
+  }
+
+  const pressedWord = pressedEvidence?.word;
+  return (
+    <>
+      <PassageView
+        passage={passage}
+        initialSpan={target}
+        markedSpan={markedSpan}
+        evidenceSpans={evidenceSpans}
+        selection={selection}
+        confirmLabel="Use as evidence"
+        idleBar={
+          <>
+            {bottomBar}
+            <SelectionHint />
+          </>
+        }
+        onSelectionChange={setSelection}
+        onConfirm={() => setIsCiting(true)}
+        onEvidencePress={(span, word) => setPressedEvidence({ span, word })}
+        {...viewProps}
+      />
+      {isCiting && selection && (
+        <AddToReadingSheet
+          textId={textId}
+          body={passage.body}
+          span={selection}
+          onClose={() => setIsCiting(false)}
+          onUsed={() => setSelection(null)}
+        />
+      )}
+      {pressedEvidence && (
+        <CitingReadingsSheet
+          readings={readings}
+          span={pressedEvidence.span}
+          onSelect={pressedWord ? () => startSelection(pressedWord) : undefined}
+          onClose={() => setPressedEvidence(null)}
+        />
+      )}
+    </>
+  );
+}

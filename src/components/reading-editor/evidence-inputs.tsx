@@ -1,0 +1,74 @@
+import { StyleSheet, View } from 'react-native';
+
+import { MAX_LENGTH } from '@/constants/limits';
+import { space } from '@/constants/theme';
+import { useFormValue } from '@/hooks/use-form-value';
+import type { ReadingForm } from '@/lib/form/reading-form';
+
+import { useEvidencePicker } from '../evidence/use-evidence-picker';
+import { FormField } from '../form/form-field';
+import { Button } from '../ui/button';
+
+interface EvidenceInputsProps {
+  form: ReadingForm;
+  textId: string;
+  quoteError: string | null;
+  onQuoteChange: () => void;
+  onAddQuote: () => void;
+}
+
+/** The two ways to add a line: the picker, and a pasted quote. */
+export function EvidenceInputs({
+  form,
+  textId,
+  quoteError,
+  onQuoteChange,
+  onAddQuote,
+}: EvidenceInputsProps) {
+  const pendingQuote = useFormValue(form, (fields) => fields.pendingQuote);
+  const pickEvidence = useEvidencePicker(textId);
+
+  function openPicker() {
+    const { evidence } = form.getFields();
+    pickEvidence({ evidence, onPick: (line) => form.setFields({ evidence: [...evidence, line] }) });
+  }
+
+  function handleChangeText(value: string) {
+    onQuoteChange();
+    form.setFields({ pendingQuote: value });
+  }
+
+  return (
+    <View style={styles.inputs}>
+      <Button variant="outline" icon="plus" label="Add evidence" onPress={openPicker} />
+      <FormField
+        isFramed
+        label="Paste a quote"
+        placeholder="Or paste a quote"
+        variant="quote"
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="done"
+        limit={{ name: 'Quote', maxLength: MAX_LENGTH.quote, isTrimmed: true }}
+        value={pendingQuote}
+        error={quoteError}
+        onChangeText={handleChangeText}
+        onSubmitEditing={onAddQuote}
+        frameStyle={styles.quoteFrame}
+      >
+        <Button
+          variant="plain"
+          label="Add"
+          aria-label="Add quote"
+          disabled={pendingQuote.trim() === ''}
+          onPress={onAddQuote}
+        />
+      </FormField>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  inputs: { gap: space.sm },
+  quoteFrame: { paddingRight: space.sm },
+});

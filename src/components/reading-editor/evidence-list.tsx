@@ -1,0 +1,99 @@
+import * as Haptics from 'expo-haptics';
+import { useImperativeHandle, useRef, type ReactElement, type Ref } from 'react';
+import { StyleSheet } from 'react-native';
+import DraggableFlatList from 'react-native-draggable-flatlist';
+import type { FlatList } from 'react-native-gesture-handler';
+
+import { space } from '@/constants/theme';
+import { useFormValue } from '@/hooks/use-form-value';
+import { moveItem, type ReadingForm } from '@/lib/form/reading-form';
+import type { Passage } from '@/lib/passage/build-passage';
+import type { EvidenceInput } from '@/lib/records';
+
+import { useEvidencePicker } from '../evidence/use-evidence-picker';
+import { EvidenceRow } from './evidence-row';
+
+export interface EvidenceListHandle {
+  scrollToTop: () => void;
+  scrollToEnd: () => void;
+}
+
+interface EvidenceListProps {
+  ref: Ref<EvidenceListHandle>;
+  form: ReadingForm;
+  textId: string;
+  passage: Passage;
+  header: ReactElement;
+  footer: ReactElement;
+}
+
+/** The editor's only scrolling view: the draggable lines, with the rest of the form around them. */
+export function EvidenceList({ ref, form, textId, passage, header, footer }: EvidenceListProps) {
+  const listRef = useRef<FlatList<EvidenceInput>>(null);
+  const evidence = useFormValue(form, (fields) => fields.evidence);
+  const pickEvidence = useEvidencePicker(textId);
+
+  useImperativeHandle(ref, () => ({
+    scrollToTop: () => listRef.current?.scrollToOffset({ offset: 0 }),
+    scrollToEnd: () => listRef.current?.scrollToEnd(),
+  }));
+
+  function moveLine(fromIndex: number, toIndex: number) {
+    void Haptics.selectionAsync();
+    form.setFields({ evidence: moveItem(form.getFields().evidence, fromIndex, toIndex) });
+  }
+
+  function removeLine(lineId: string) {
+    form.setFields({ evidence: form.getFields().evidence.filter(({ id }) => id !== lineId) });
+  }
+
+  function chooseAgain(replacedLine: EvidenceInput) {
+    const lines = form.getFields().evidence;
+    pickEvidence({
+      evidence: lines,
+      replacedLine,
+      onPick: (replacement) =>
+        form.setFields({
+          evidence: lines.map((line) => (line.id === replacedLine.id ? replacement : line)),
+        }),
+    });
+  }
+
+  return (
+    <DraggableFlatList
+      ref={listRef}
+      data={[...evidence]}
+      keyExtractor={(line) => line.id}
+      ListHeaderComponent={header}
+      ListFooterComponent={footer}
+      // An eager drag gesture would take touches from the scroll view and the slider.
+      activationDistance={space.md}
+      automaticallyAdjustKeyboardInsets
+      // Android would otherwise detach a focused field that scrolls out of view.
+      removeClippedSubviews={false}
+      keyboardShouldPersistTaps="handled"
+      showsVerticalScrollIndicator={false}
+      containerStyle={styles.container}
+      style={styles.container}
+      contentContainerStyle={styles.content}
+      onDragBegin={() => void Haptics.selectionAsync()}
+      onDragEnd={({ from, to }) => moveLine(from, to)}
+      renderItem={({ item, getIndex, drag, isActive }) => (
+        <EvidenceRow
+          line={item}
+          passage={passage}
+          isDragged={isActive}
+          onDrag={drag}
+          onMove={(step) => moveLine(getIndex() ?? 0, (getIndex() ?? 0) + step)}
+          onRemove={() => removeLine(item.id)}
+          onChooseAgain={() => chooseAgain(item)}
+        />
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  content: { paddingHorizontal: space.margin, paddingBottom: space.xxl },
+});

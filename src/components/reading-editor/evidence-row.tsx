@@ -1,0 +1,83 @@
+import { StyleSheet, View } from 'react-native';
+
+import { color, space } from '@/constants/theme';
+import { describeEvidence } from '@/lib/format/format-quote';
+import type { Passage } from '@/lib/passage/build-passage';
+import type { EvidenceInput } from '@/lib/records';
+import { createExcerpt } from '@/lib/text/excerpt';
+
+import { FlaggedLabel } from '../evidence/flagged-label';
+import { AppText } from '../ui/app-text';
+import { IconButton } from '../ui/icon-button';
+import { surfaces } from '../ui/surfaces';
+
+interface EvidenceRowProps {
+  line: EvidenceInput;
+  passage: Passage;
+  isDragged: boolean;
+  onDrag: () => void;
+  onMove: (step: 1 | -1) => void;
+  onRemove: () => void;
+  onChooseAgain: () => void;
+}
+
+const LABEL_EXCERPT_LENGTH = 40;
+const DRAG_DELAY_MS = 120;
+const MOVE_ACTIONS = [
+  { name: 'moveUp', label: 'Move up' },
+  { name: 'moveDown', label: 'Move down' },
+];
+
+export function EvidenceRow({
+  line,
+  passage,
+  isDragged,
+  onDrag,
+  onMove,
+  onRemove,
+  onChooseAgain,
+}: EvidenceRowProps) {
+  const { quote, location } = describeEvidence(line, passage);
+  const excerpt = createExcerpt(quote, LABEL_EXCERPT_LENGTH);
+
+  return (
+    <View style={styles.cell}>
+      <View style={[surfaces.field, styles.row, isDragged && styles.dragged]}>
+        <IconButton
+          icon="menu"
+          label={`Reorder: ${excerpt}`}
+          accessibilityActions={MOVE_ACTIONS}
+          onAccessibilityAction={({ nativeEvent }) =>
+            onMove(nativeEvent.actionName === 'moveUp' ? -1 : 1)
+          }
+          delayLongPress={DRAG_DELAY_MS}
+          onLongPress={onDrag}
+        />
+        <View style={styles.content}>
+          <AppText
+            variant="quoteSmall"
+            tone={line.found ? 'textPrimary' : 'textMuted'}
+            numberOfLines={5}
+          >
+            {quote}
+          </AppText>
+          {location === null ? (
+            <FlaggedLabel onChooseAgain={onChooseAgain} />
+          ) : (
+            <AppText variant="caption" tone="textMuted">
+              {location}
+            </AppText>
+          )}
+        </View>
+        <IconButton icon="x" label={`Remove: ${excerpt}`} onPress={onRemove} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: { paddingBottom: space.sm },
+  row: { flexDirection: 'row' },
+  dragged: { borderColor: color.accent, backgroundColor: color.surfaceRaised },
+  content: { flex: 1, gap: space.xxs, paddingVertical: space.md },
+});

@@ -1,0 +1,85 @@
+import { StyleSheet, View } from 'react-native';
+
+import { MAX_LENGTH } from '@/constants/limits';
+import { color, size, space } from '@/constants/theme';
+import { useFormValue } from '@/hooks/use-form-value';
+import type { ReadingForm } from '@/lib/form/reading-form';
+import { formatNumber } from '@/lib/format/format-count';
+import { validateReadingFields } from '@/lib/validation/reading-fields';
+
+import { FormField } from '../form/form-field';
+import { AppText } from '../ui/app-text';
+import { SectionLabel } from '../ui/section-label';
+import { ConfidenceField } from './confidence-field';
+
+interface ReadingFieldInputsProps {
+  form: ReadingForm;
+  hasSubmitted: boolean;
+}
+
+/** The fields above the evidence lines. Errors show once Save has been pressed. */
+export function ReadingFieldInputs({ form, hasSubmitted }: ReadingFieldInputsProps) {
+  const fields = useFormValue(form, (currentFields) => currentFields);
+  const errors = hasSubmitted ? validateReadingFields(fields) : {};
+
+  return (
+    <View style={styles.fields}>
+      <FormField
+        label="Title"
+        placeholder="Title"
+        variant="titleMedium"
+        limit={{ name: 'Title', maxLength: MAX_LENGTH.readingTitle }}
+        value={fields.title}
+        error={errors.title}
+        onChangeText={(title) => form.setFields({ title })}
+      />
+      <SectionLabel>Hypothesis</SectionLabel>
+      <FormField
+        multiline
+        isFramed
+        label="Hypothesis"
+        placeholder="What do you think the passage is doing?"
+        variant="prose"
+        limit={{ name: 'Hypothesis', maxLength: MAX_LENGTH.hypothesis }}
+        value={fields.hypothesis}
+        error={errors.hypothesis}
+        onChangeText={(hypothesis) => form.setFields({ hypothesis })}
+        style={styles.hypothesis}
+      />
+      <SectionLabel style={styles.label}>Confidence</SectionLabel>
+      <ConfidenceField
+        confidence={fields.confidence}
+        error={errors.confidence}
+        onChange={(confidence) => form.setFields({ confidence })}
+      />
+      <SectionLabel style={styles.label}>
+        Evidence · {formatNumber(fields.evidence.length)}
+      </SectionLabel>
+    </View>
+  );
+}
+
+export function HypothesisCounter({ form }: { form: ReadingForm }) {
+  const length = useFormValue(form, ({ hypothesis }) => hypothesis.length);
+  return (
+    <AppText
+      accessibilityLabel={`The hypothesis has ${length} of ${MAX_LENGTH.hypothesis} characters`}
+      variant="caption"
+      tone="textMuted"
+    >
+      Hypothesis {formatNumber(length)} / {formatNumber(MAX_LENGTH.hypothesis)}
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { gap: space.sm, paddingBottom: space.sm },
+  label: { marginTop: space.md },
+  hypothesis: {
+    minHeight: size.hypothesisField,
+    maxHeight: 2 * size.hypothesisField,
+    paddingTop: space.md,
+    paddingBottom: space.md,
+    color: color.textPassage,
+  },
+});

@@ -1,0 +1,56 @@
+import { StyleSheet, View } from 'react-native';
+
+import { space } from '@/constants/theme';
+import { formatNumber } from '@/lib/format/format-count';
+import type { Reading } from '@/lib/records';
+import { useText } from '@/store/selectors';
+
+import { openText } from '../navigation/routes';
+import { AppText } from '../ui/app-text';
+import { ConfidenceRing } from '../ui/confidence-ring';
+import { Icon } from '../ui/icon';
+import { SectionLabel } from '../ui/section-label';
+import { surfaces } from '../ui/surfaces';
+import { Touchable } from '../ui/touchable';
+
+/** Everything in Reading Detail above the evidence lines. */
+export function ReadingHeader({ reading }: { reading: Reading }) {
+  const textTitle = useText(reading.textId)?.title;
+
+  return (
+    <>
+      <Touchable
+        aria-label={`Open ${textTitle}`}
+        onPress={() => openText(reading.textId)}
+        style={styles.textLink}
+      >
+        <AppText variant="overline" tone="accent" numberOfLines={1} style={styles.textTitle}>
+          {textTitle}
+        </AppText>
+        <Icon name="chevron-right" size="small" tone="accent" />
+      </Touchable>
+      <View style={styles.titleRow}>
+        <AppText role="heading" variant="titleMedium" style={styles.title}>
+          {reading.title}
+        </AppText>
+        <ConfidenceRing size="large" confidence={reading.confidence} />
+      </View>
+      <SectionLabel style={styles.hypothesisLabel}>Hypothesis</SectionLabel>
+      <AppText selectable variant="passage" tone="textPassage">
+        {reading.hypothesis}
+      </AppText>
+      <SectionLabel style={[surfaces.divided, styles.evidenceLabel]}>
+        Evidence · {formatNumber(reading.evidence.length)}
+      </SectionLabel>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  textLink: { flexDirection: 'row', alignItems: 'center', gap: space.xs, marginTop: -space.md },
+  textTitle: { flexShrink: 1 },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: space.lg },
+  title: { flex: 1 },
+  hypothesisLabel: { marginTop: space.xl, marginBottom: space.sm },
+  evidenceLabel: { marginTop: space.xl, paddingTop: space.xl, marginBottom: space.lg },
+});

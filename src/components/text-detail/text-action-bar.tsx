@@ -1,0 +1,50 @@
+import { useState } from 'react';
+
+import type { TextSummary } from '@/lib/records';
+
+import { ActionBar } from '../bar/action-bar';
+import { BarButton } from '../bar/bar-button';
+import { openNewReading, openTextEditor } from '../navigation/routes';
+import { MoreMenu } from './more-menu';
+
+interface TextActionBarProps {
+  text: TextSummary;
+  hasBody: boolean;
+  onFind: () => void;
+  onTypeSize: () => void;
+}
+
+export function TextActionBar({ text, hasBody, onFind, onTypeSize }: TextActionBarProps) {
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+
+  return (
+    <>
+      <ActionBar
+        primaryAction={{
+          icon: 'plus',
+          label: 'New Reading',
+          caption: 'Reading',
+          disabled: !hasBody,
+          onPress: () => openNewReading(text.id),
+        }}
+      >
+        <BarButton icon="search" label="Find" disabled={!hasBody} onPress={onFind} />
+        <BarButton
+          icon="type"
+          label="Type size"
+          caption="Size"
+          disabled={!hasBody}
+          onPress={onTypeSize}
+        />
+        <BarButton
+          icon="edit-3"
+          label="Edit"
+          disabled={!hasBody}
+          onPress={() => openTextEditor(text.id)}
+        />
+        <BarButton icon="more-horizontal" label="More" onPress={() => setIsMenuOpen(true)} />
+      </ActionBar>
+      {isMenuOpen && <MoreMenu text={text} onClose={() => setIsMenuOpen(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,64 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
+
+import { duration, space } from '@/constants/theme';
+import { formatCount } from '@/lib/format/format-count';
+import type { TextSummary } from '@/lib/records';
+
+import { AppText } from '../ui/app-text';
+import { FadeIn } from '../ui/fade-in';
+
+/** The title, author and word count, or the title alone on one line. Its height animates. */
+export function TextHeader({ text, isCollapsed }: { text: TextSummary; isCollapsed: boolean }) {
+  const [contentHeight, setContentHeight] = useState<number | null>(null);
+  const transitionDuration = useReducedMotion() ? 0 : duration.fade;
+  const details = [text.author, formatCount(text.wordCount, 'word')].filter(Boolean).join(' · ');
+
+  return (
+    <Animated.View
+      style={[
+        styles.header,
+        contentHeight !== null && {
+          height: contentHeight,
+          transitionProperty: 'height',
+          transitionDuration,
+        },
+      ]}
+    >
+      <View
+        onLayout={({ nativeEvent }) => setContentHeight(nativeEvent.layout.height)}
+        // Out of flow once measured, so that the animated height does not constrain the text.
+        style={[styles.content, contentHeight !== null && styles.measuredContent]}
+      >
+        {isCollapsed ? (
+          <FadeIn key="collapsed">
+            <AppText
+              role="heading"
+              variant="titleCompact"
+              numberOfLines={1}
+              style={styles.collapsedTitle}
+            >
+              {text.title}
+            </AppText>
+          </FadeIn>
+        ) : (
+          <FadeIn key="expanded" style={styles.expanded}>
+            <AppText role="heading" variant="titleMedium" numberOfLines={3}>
+              {text.title}
+            </AppText>
+            <AppText tone="textMuted">{details}</AppText>
+          </FadeIn>
+        )}
+      </View>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { overflow: 'hidden' },
+  content: { paddingHorizontal: space.margin, paddingVertical: space.sm },
+  measuredContent: { position: 'absolute', left: 0, right: 0 },
+  collapsedTitle: { textAlign: 'center' },
+  expanded: { gap: space.xxs, paddingVertical: space.xs },
+});

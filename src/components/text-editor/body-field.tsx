@@ -1,0 +1,37 @@
+import { StyleSheet } from 'react-native';
+
+import { MAX_LENGTH } from '@/constants/limits';
+import { color, space } from '@/constants/theme';
+import { useFormValue } from '@/hooks/use-form-value';
+import type { TextForm } from '@/lib/form/text-form';
+import { validateTextFields } from '@/lib/validation/text-fields';
+
+import { FormField } from '../form/form-field';
+
+export function BodyField({ form, hasSubmitted }: { form: TextForm; hasSubmitted: boolean }) {
+  const body = useFormValue(form, (fields) => fields.body);
+  const error = useFormValue(form, (fields) =>
+    hasSubmitted ? validateTextFields(fields).body : null,
+  );
+
+  return (
+    <FormField
+      multiline
+      isFlexible
+      label="Passage text"
+      placeholder="Type or paste the passage here"
+      variant="prose"
+      // A passage is a quotation: the keyboard must not respell it.
+      autoCorrect={false}
+      limit={{ name: 'Text', maxLength: MAX_LENGTH.body }}
+      value={body}
+      error={error}
+      onChangeText={(value) => form.setFields({ body: value })}
+      style={styles.input}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { paddingTop: space.lg, paddingBottom: space.lg, color: color.textPassage },
+});

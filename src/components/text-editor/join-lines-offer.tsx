@@ -1,0 +1,66 @@
+import { useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { space } from '@/constants/theme';
+import { useFormValue } from '@/hooks/use-form-value';
+import type { TextForm } from '@/lib/form/text-form';
+import { isHardWrapped } from '@/lib/reflow/detect-wrapping';
+import { joinLines } from '@/lib/reflow/join-lines';
+
+import { Button } from '../ui/button';
+import { Notice } from '../ui/notice';
+
+const DETECTION_DELAY_MS = 300;
+
+/** Offers to join hard-wrapped lines, then to undo that until the body changes again. */
+export function JoinLinesOffer({ form }: { form: TextForm }) {
+  const [isWrapped, setIsWrapped] = useState(() => isHardWrapped(form.getFields().body));
+  const [lastJoin, setLastJoin] = useState<{ before: string; after: string } | null>(null);
+  const canUndo = useFormValue(form, ({ body }) => body === lastJoin?.after);
+
+  useEffect(() => {
+    let timerId: ReturnType<typeof setTimeout> | undefined;
+    const unsubscribe = form.subscribe(() => {
+      clearTimeout(timerId);
+      timerId = setTimeout(
+        () => setIsWrapped(isHardWrapped(form.getFields().body)),
+        DETECTION_DELAY_MS,
+      );
+    });
+    return () => {
+      unsubscribe();
+      clearTimeout(timerId);
+    };
+  }, [form]);
+
+  function applyJoin() {
+    const before = form.getFields().body;
+    const after = joinLines(before);
+    setLastJoin({ before, after });
+    setIsWrapped(false);
+    form.setFields({ body: after });
+  }
+
+  function undoJoin(before: string) {
+    setLastJoin(null);
+    setIsWrapped(true);
+    form.setFields({ body: before });
+  }
+
+  if (lastJoin && canUndo) {
+    return (
+      <Notice icon="check" message="Lines joined" style={styles.notice}>
+        <Button isCompact variant="plain" label="Undo" onPress={() => undoJoin(lastJoin.before)} />
+      </Notice>
+    );
+  }
+  return isWrapped ? (
+    <Notice icon="align-left" message="These lines break mid-sentence" style={styles.notice}>
+      <Button isCompact variant="plain" label="Join lines" onPress={applyJoin} />
+    </Notice>
+  ) : null;
+}
+
+const styles = StyleSheet.create({
+  notice: { marginTop: space.sm },
+});

@@ -1,0 +1,70 @@
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { color, corners, size, space } from '@/constants/theme';
+import type { Name } from '@/lib/analysis/types';
+import { buildCharacterWeb } from '@/lib/charts/character-web';
+import { formatNumber } from '@/lib/format/format-count';
+
+import type { AnalyzedText } from '../insights/analysis-loader';
+import { openOccurrences } from '../navigation/routes';
+import { AppText } from '../ui/app-text';
+import { GradientFill } from '../ui/gradient-fill';
+import { StatusMessage } from '../ui/status-message';
+import { Touchable } from '../ui/touchable';
+import { VirtualList, type ListScrollProps } from '../ui/virtual-list';
+import { WebChart } from './web-chart';
+
+/** Character Web: the web of the most mentioned names, then every name with its bar. */
+export function NameList({
+  text,
+  analysis,
+  getInitialPosition,
+  onPositionChange,
+}: AnalyzedText & ListScrollProps) {
+  const { names } = analysis;
+  const web = useMemo(() => buildCharacterWeb(analysis), [analysis]);
+  const openName = (name: Name) => openOccurrences(text.id, 'name', names.indexOf(name));
+
+  if (names.length === 0) {
+    return <StatusMessage icon="users" title="No capitalized names found." />;
+  }
+  return (
+    <VirtualList
+      data={names}
+      keyExtractor={({ name }) => name}
+      getInitialPosition={getInitialPosition}
+      onPositionChange={onPositionChange}
+      ListHeaderComponent={web && <WebChart web={web} onNamePress={openName} />}
+      renderItem={({ item }) => (
+        <Touchable
+          aria-label={`${item.name} ×${formatNumber(item.count)}`}
+          onPress={() => openName(item)}
+          style={styles.row}
+        >
+          <View style={styles.labels}>
+            <AppText variant="prose" numberOfLines={3} style={styles.name}>
+              {item.name}
+            </AppText>
+            <AppText variant="captionStrong" tone="accent">
+              ×{formatNumber(item.count)}
+            </AppText>
+          </View>
+          <View style={styles.track}>
+            <View style={[styles.bar, { width: `${(100 * item.count) / names[0]!.count}%` }]}>
+              <GradientFill name="accent" />
+            </View>
+          </View>
+        </Touchable>
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { gap: space.xxs, paddingTop: space.xs, paddingBottom: space.md },
+  labels: { flexDirection: 'row', alignItems: 'baseline', gap: space.md },
+  name: { flex: 1 },
+  track: { ...corners.track, height: size.track, backgroundColor: color.surfaceRaised },
+  bar: { ...corners.track, minWidth: size.track, height: '100%', overflow: 'hidden' },
+});

@@ -1,0 +1,129 @@
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle, Line } from 'react-native-svg';
+
+import { chartSize, color, corners, maxFontScale, opacity, size, space } from '@/constants/theme';
+import { useMeasuredWidth } from '@/hooks/use-measured-width';
+import type { Name } from '@/lib/analysis/types';
+import type { CharacterWeb } from '@/lib/charts/character-web';
+import { layOutWeb } from '@/lib/charts/web-layout';
+import { formatCount } from '@/lib/format/format-count';
+
+import { AppText } from '../ui/app-text';
+import { surfaces } from '../ui/surfaces';
+import { Touchable } from '../ui/touchable';
+
+interface WebChartProps {
+  web: CharacterWeb;
+  onNamePress: (name: Name) => void;
+}
+
+const { webHeight, webLabelHeight, minNodeRadius, maxNodeRadius, maxLinkWidth } = chartSize;
+
+function interpolateValue(min: number, max: number, fraction: number): number {
+  return min + (max - min) * fraction;
+}
+
+/** The text equivalent of a node and its lines. */
+function describeNode({ names, links }: CharacterWeb, index: number): string {
+  const sharedCounts = links
+    .filter(({ fromIndex, toIndex }) => fromIndex === index || toIndex === index)
+    .map(({ fromIndex, toIndex, paragraphCount }) => {
+      const other = names[fromIndex === index ? toIndex : fromIndex]!;
+      return `${formatCount(paragraphCount, 'paragraph')} with ${other.name}`;
+    });
+  return `${names[index]!.name} shares ${sharedCounts.join(', ') || 'no paragraph with these names'}`;
+}
+
+export function WebChart({ web, onNamePress }: WebChartProps) {
+  const { width, onLayout } = useMeasuredWidth();
+  const { names, links } = web;
+  const nodes = layOutWeb(names.length, {
+    width,
+    height: webHeight,
+    labelHeight: webLabelHeight,
+    labelOffset: maxNodeRadius + space.xxs,
+  });
+  const maxMentionCount = Math.max(...names.map(({ count }) => count));
+  const maxSharedCount = Math.max(...links.map(({ paragraphCount }) => paragraphCount));
+
+  return (
+    <View style={[surfaces.card, styles.card]}>
+      <View onLayout={onLayout}>
+        <Svg aria-hidden width="100%" height={webHeight}>
+          {links.map(({ fromIndex, toIndex, paragraphCount }) => {
+            const strength = paragraphCount / maxSharedCount;
+            return (
+              <Line
+                key={`${fromIndex}-${toIndex}`}
+                x1={nodes[fromIndex]!.x}
+                y1={nodes[fromIndex]!.y}
+                x2={nodes[toIndex]!.x}
+                y2={nodes[toIndex]!.y}
+                stroke={color.accent}
+                strokeWidth={interpolateValue(size.hairline, maxLinkWidth, strength)}
+                strokeOpacity={interpolateValue(
+                  opacity.weakestLink,
+                  opacity.strongestLink,
+                  strength,
+                )}
+              />
+            );
+          })}
+          {nodes.map(({ x, y }, index) => (
+            <Circle
+              key={index}
+              cx={x}
+              cy={y}
+              r={interpolateValue(
+                minNodeRadius,
+                maxNodeRadius,
+                names[index]!.count / maxMentionCount,
+              )}
+              fill={color.accent}
+              stroke={color.surface}
+              strokeWidth={size.rule}
+            />
+          ))}
+        </Svg>
+        {nodes.map(({ label }, index) => (
+          <View key={index} aria-hidden style={[styles.labelSlot, label]}>
+            <AppText
+              variant="captionStrong"
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={maxFontScale.compact}
+              style={styles.label}
+            >
+              {names[index]!.name}
+            </AppText>
+          </View>
+        ))}
+        {nodes.map(({ x, y }, index) => (
+          <Touchable
+            key={index}
+            aria-label={describeNode(web, index)}
+            hitSlop={space.sm}
+            onPress={() => onNamePress(names[index]!)}
+            style={[styles.node, { left: x - size.touchTarget / 2, top: y - size.touchTarget / 2 }]}
+          />
+        ))}
+      </View>
+      <AppText variant="caption" tone="textMuted" style={styles.legend}>
+        A line joins names that share a paragraph
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: space.sm, marginBottom: space.md, paddingHorizontal: space.xs },
+  labelSlot: { position: 'absolute', alignItems: 'center' },
+  label: {
+    ...corners.track,
+    maxWidth: '100%',
+    paddingHorizontal: space.xxs,
+    backgroundColor: color.surface,
+  },
+  node: { position: 'absolute' },
+  legend: { textAlign: 'center' },
+});

@@ -1,0 +1,53 @@
+import { StyleSheet, View } from 'react-native';
+
+import { size, space } from '@/constants/theme';
+
+import { AppText } from './app-text';
+import { Icon, type IconName } from './icon';
+import { Touchable, type TouchableProps } from './touchable';
+
+interface MenuRowProps extends Omit<TouchableProps, 'style'> {
+  icon: IconName;
+  label: string;
+  detail?: string;
+  isDestructive?: boolean;
+  /** Pads the sides, for a row inside a card. */
+  isInset?: boolean;
+}
+
+export function MenuRow({ icon, label, detail, isDestructive, isInset, ...rest }: MenuRowProps) {
+  const tone = isDestructive ? 'danger' : 'textPrimary';
+  return (
+    <Touchable
+      aria-label={label}
+      accessibilityHint={detail}
+      style={[styles.row, isInset && styles.inset]}
+      {...rest}
+    >
+      <Icon name={icon} tone={tone} />
+      <View style={styles.labels}>
+        <AppText variant="control" tone={tone}>
+          {label}
+        </AppText>
+        {detail !== undefined && (
+          <AppText variant="caption" tone="textMuted">
+            {detail}
+          </AppText>
+        )}
+      </View>
+      <Icon name="chevron-right" />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.lg,
+    minHeight: size.button,
+    paddingVertical: space.md,
+  },
+  inset: { paddingHorizontal: space.lg },
+  labels: { flex: 1, gap: space.xxs },
+});

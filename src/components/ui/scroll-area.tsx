@@ -1,0 +1,24 @@
+import { ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
+
+import { space } from '@/constants/theme';
+import { useBarLayout } from '@/hooks/use-bar-layout';
+
+import { FadedViewport } from './faded-viewport';
+
+/** A short scrolling page, without a scrollbar and clear of the bottom bar. */
+export function ScrollArea(props: ScrollViewProps) {
+  const { clearance } = useBarLayout();
+  return (
+    <FadedViewport>
+      <ScrollView
+        showsVerticalScrollIndicator={false}
+        contentContainerStyle={[styles.content, { paddingBottom: clearance }]}
+        {...props}
+      />
+    </FadedViewport>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: space.md, paddingTop: space.md, paddingHorizontal: space.margin },
+});

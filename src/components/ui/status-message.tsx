@@ -1,0 +1,59 @@
+import type { PropsWithChildren } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { space } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/use-announcement';
+import { useBarLayout } from '@/hooks/use-bar-layout';
+
+import { AppText } from './app-text';
+import { Emblem } from './emblem';
+import { FadeIn } from './fade-in';
+import type { IconName } from './icon';
+
+interface StatusMessageProps {
+  icon?: IconName;
+  title: string;
+  description?: string;
+  isError?: boolean;
+}
+
+/** An empty or error state that fills its area. `children` is the action that leads on. */
+export function StatusMessage({
+  icon,
+  title,
+  description,
+  isError = false,
+  children,
+}: PropsWithChildren<StatusMessageProps>) {
+  const { clearance } = useBarLayout();
+  useAnnouncement(isError ? title : null);
+
+  return (
+    <ScrollView
+      showsVerticalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.container, { paddingBottom: clearance }]}
+    >
+      <FadeIn style={styles.message}>
+        <Emblem icon={isError ? 'alert-triangle' : icon} />
+        <AppText role="heading" variant="titleMedium" style={[styles.text, styles.title]}>
+          {title}
+        </AppText>
+        {description !== undefined && (
+          <AppText tone="textMuted" style={[styles.text, styles.description]}>
+            {description}
+          </AppText>
+        )}
+        {children}
+      </FadeIn>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1, justifyContent: 'center', padding: space.xxl },
+  message: { alignItems: 'center', gap: space.sm },
+  text: { alignSelf: 'stretch', textAlign: 'center' },
+  title: { marginTop: space.lg },
+  description: { marginBottom: space.lg },
+});

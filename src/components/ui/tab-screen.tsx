@@ -1,0 +1,35 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { space } from '@/constants/theme';
+
+import { Screen } from './screen';
+import { ScreenTitle } from './screen-title';
+
+interface TabScreenProps {
+  title: string;
+  detail?: string;
+  /** Stays under the title while `children` scroll. */
+  accessory?: ReactNode;
+}
+
+export function TabScreen({
+  title,
+  detail,
+  accessory,
+  children,
+}: PropsWithChildren<TabScreenProps>) {
+  return (
+    <Screen>
+      <View style={styles.header}>
+        <ScreenTitle title={title} detail={detail} />
+        {accessory}
+      </View>
+      {children}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: space.sm, paddingTop: space.lg, paddingHorizontal: space.margin },
+});

@@ -1,0 +1,41 @@
+import { createContext, use, useState, type PropsWithChildren } from 'react';
+
+import type { EvidenceInput } from '@/lib/records';
+
+/** What the evidence picker needs from the screen that opened it. */
+export interface EvidenceRequest {
+  /** The Reading's lines, which the picker highlights with the text's other evidence. */
+  evidence: readonly EvidenceInput[];
+  /** The flagged line to replace; the picker opens near it. */
+  replacedLine?: EvidenceInput;
+  /** Takes the chosen line. If it rejects, the picker stays open and shows the save error. */
+  onPick: (line: EvidenceInput) => Promise<unknown> | void;
+}
+
+interface EvidenceRequestState {
+  request: EvidenceRequest | null;
+  setRequest: (request: EvidenceRequest | null) => void;
+  /** Where the picker was left, by text id. */
+  pickerOffsets: Map<string, number>;
+}
+
+const EvidenceRequestContext = createContext<EvidenceRequestState | null>(null);
+
+/** Carries a request to the picker's route, since a route parameter cannot hold a callback. */
+export function EvidenceRequestProvider({ children }: PropsWithChildren) {
+  const [request, setRequest] = useState<EvidenceRequest | null>(null);
+  const [pickerOffsets] = useState(() => new Map<string, number>());
+  return (
+    <EvidenceRequestContext value={{ request, setRequest, pickerOffsets }}>
+      {children}
+    </EvidenceRequestContext>
+  );
+}
+
+export function useEvidenceRequest(): EvidenceRequestState {
+  const state = use(EvidenceRequestContext);
+  if (!state) {
+    throw new Error('useEvidenceRequest requires an EvidenceRequestProvider ancestor');
+  }
+  return state;
+}
