@@ -1,0 +1,16 @@
+export const DRAMA_BODY = [
+  '[A lost property office. Night. ODILE is labelling umbrellas. Enter BRAM, wet.]',
+  'BRAM. I have lost something.',
+  'ODILE. Then you are in the right office. What colour?',
+  'BRAM. I would know it if I saw it.',
+  'ODILE. Everyone says that, Bram, and then they see it, and they ask whether we have anything larger, or newer, or with a handle more like the one their father had.',
+  'BRAM. You know my name.',
+  'ODILE. It was handed in. [She reaches under the counter.] Thursday, on the late train from Harwick.',
+  'BRAM. Who handed it in?',
+  'ODILE. A woman. She said she had no further use for it.',
+  '[Pause.]',
+  'BRAM. Did Celia leave an address?',
+  'ODILE. I did not say it was Celia.',
+  'BRAM. No. You are very discreet, Odile.',
+  'ODILE. Sign here. Take an umbrella. It is going to rain all the way to Harwick.',
+].join('\n\n');

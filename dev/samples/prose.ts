@@ -1,0 +1,17 @@
+export const PROSE_BODY = [
+  'It was understood in Saltmarsh that the ferry ran for the convenience of Mrs. Aldous, and that other passengers were carried as a favour to the river.',
+  'She crossed every morning at eight with a covered basket, and came back every evening at six with the same basket, and in eleven years nobody on either bank had seen her lift the cloth, or had been so poor in spirit as to ask what lay under it.',
+  '“You will be late, Tobias,” she said to the ferryman, who was not.',
+  'Tobias made no answer.',
+  'He had inherited the rope, the lantern and the habit of silence from his father, and he kept all three in good repair. The water was low that autumn. It showed the ribs of an older ferry in the mud, and Tobias steered round them as one steers round a subject.',
+  'On the ninth of October there was a second passenger. Miss Lorne had come from the city to take the school, and she stood at the rail with her one trunk and looked at the basket exactly as long as she wanted to, which was a thing Saltmarsh had never seen done.',
+  '“Is it eggs?” said Miss Lorne.',
+  'The rope stopped. A heron, which had been standing in the shallows since Tuesday, thought better of it and left.',
+  '“It is not eggs,” said Mrs. Aldous.',
+  'That evening the story went up one side of the street and down the other, and by the time it reached Dr. Penhale it had grown a raised voice and a dropped glove. Dr. Penhale, who had signed a certificate eleven years before and had not slept well in any October since, said that young women were very direct nowadays, and asked for the salt.',
+  'The next morning Miss Lorne was on the ferry again, although the school was on the near bank.',
+  '“You will be late,” said Mrs. Aldous, and it was a moment before Tobias understood that she was not speaking to him. She had moved the basket from the bench to her knees. There was room beside her now for one person, if that person did not mind the silence, and did not look too long at the water where the old ferry lay.',
+  'Miss Lorne sat down.',
+  '* * *',
+  'They say in Saltmarsh that the river rose that winter and covered the wreck, and that Mrs. Aldous, who had never been known to notice weather, remarked on it twice. Tobias lit the lantern earlier. The basket still crossed the water every morning; but it was Miss Lorne who carried it, and she carried it as if it weighed nothing at all.',
+].join('\n\n');

@@ -1,0 +1,43 @@
+import type { KeyValueStorage } from '@/lib/storage/key-value-storage';
+
+import { createLibraryEntries } from '../test/storage/library-entries';
+import { createMemoryStorage, type MemoryStorage } from '../test/storage/memory-storage';
+import { EDGE_CASE_TEXTS } from './samples/edge-cases';
+import { createLargeLibrary } from './samples/large-library';
+import { SAMPLE_TEXTS } from './samples/sample-library';
+
+function createSampleStorage(configure?: (storage: MemoryStorage) => void): MemoryStorage {
+  const storage = createMemoryStorage(createLibraryEntries(SAMPLE_TEXTS));
+  configure?.(storage);
+  return storage;
+}
+
+const SCENARIOS: Record<string, () => KeyValueStorage> = {
+  sample: createSampleStorage,
+  'first-launch': createMemoryStorage,
+  empty: () => createMemoryStorage(createLibraryEntries([])),
+  large: () => createMemoryStorage(createLibraryEntries(createLargeLibrary())),
+  'edge-cases': () => createMemoryStorage(createLibraryEntries(EDGE_CASE_TEXTS)),
+  'failing-writes': () => createSampleStorage((storage) => storage.failWrites()),
+  // Only the first read fails, so that Retry succeeds.
+  'failing-open': () =>
+    createSampleStorage((storage) => void storage.interrupt({ kind: 'reject', callIndex: 0 })),
+  'stalled-open': () =>
+    createSampleStorage((storage) => void storage.interrupt({ kind: 'kill', callIndex: 0 })),
+  damaged: () =>
+    createSampleStorage((storage) => {
+      storage.makeUnreadable('body:ferry:1');
+      storage.makeUnreadable('readings:orchard');
+    }),
+};
+
+/** Returns the in-memory storage of the scenario `name`. Nothing in it outlives the process. */
+export function createScenarioStorage(name: string): KeyValueStorage {
+  const createStorage = SCENARIOS[name];
+  if (!createStorage) {
+    throw new Error(
+      `unknown scenario "${name}"; expected one of ${Object.keys(SCENARIOS).join(', ')}`,
+    );
+  }
+  return createStorage();
+}
