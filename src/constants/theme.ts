@@ -31,7 +31,7 @@ export const gradient = {
   backdrop: ['#3A2412', '#1B1611', color.background],
   raised: ['#302B26', '#25211D'],
   topEdge: [color.background, '#13110F00'],
-  bottomEdge: ['#13110F00', '#13110FE6', color.background],
+  bottomEdge: ['#13110F00', '#13110FD9', color.background, color.background],
 } as const;
 
 export const shadow = {
@@ -125,11 +125,13 @@ export const size = {
   figureColumn: 68,
   numberField: 80,
   hypothesisField: 108,
+  /** A title or a pasted quote grows to this height, then scrolls. */
+  growingField: 108,
   illustration: 300,
   dialogMaxWidth: 360,
   /** Below these window dimensions, layouts switch to their compact form. */
   narrowWindow: 360,
-  shortWindow: 700,
+  shortWindow: 660,
 } as const;
 
 export const iconSize = { small: 14, medium: 18, large: 22, hero: 32 } as const;

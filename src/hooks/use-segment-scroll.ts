@@ -3,14 +3,16 @@ import type { NativeScrollEvent } from 'react-native';
 
 import { size } from '@/constants/theme';
 
+import type { ListPosition } from './use-list-jump';
+
 /** The header collapses past this offset, and expands again only at the top. */
 const COLLAPSE_OFFSET = size.touchTarget;
 /** With less to scroll, a collapse would leave no overflow and the header would spring back. */
 const MIN_OVERFLOW = 4 * size.touchTarget;
 
 /** Remembers each pane's scroll position while it is unmounted, and whether it is scrolled. */
-export function useSegmentScroll<Position>(pane: string) {
-  const [positions] = useState(() => new Map<string, Position>());
+export function useSegmentScroll(pane: string) {
+  const [positions] = useState(() => new Map<string, ListPosition>());
   const [scrolledPanes, setScrolledPanes] = useState<Record<string, boolean>>({});
   const isScrolled = scrolledPanes[pane] ?? false;
 
@@ -24,7 +26,7 @@ export function useSegmentScroll<Position>(pane: string) {
     }
   }
 
-  function onPositionChange(position: Position, event: NativeScrollEvent) {
+  function onPositionChange(position: ListPosition, event: NativeScrollEvent) {
     if (event.contentOffset.y > 0) {
       positions.set(pane, position);
     } else {

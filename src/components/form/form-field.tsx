@@ -9,7 +9,9 @@ import { Input, type InputProps } from '../ui/input';
 import { surfaces } from '../ui/surfaces';
 import { FieldAccessory, useKeyboardToolbar } from './keyboard-toolbar';
 
-interface FormFieldProps extends Omit<InputProps, 'maxLength' | 'onFocus' | 'onBlur'> {
+interface FormFieldProps extends Omit<InputProps, 'maxLength' | 'onFocus' | 'onBlur' | 'id'> {
+  /** Unique among the mounted editors; generated if absent. */
+  id?: string;
   label: string;
   value: string;
   onChangeText: (value: string) => void;
@@ -24,6 +26,7 @@ interface FormFieldProps extends Omit<InputProps, 'maxLength' | 'onFocus' | 'onB
 
 /** An editor's input with its error and keyboard toolbar. `children` appear after the input. */
 export function FormField({
+  id,
   label,
   onChangeText,
   limit,
@@ -35,7 +38,8 @@ export function FormField({
   children,
   ...rest
 }: PropsWithChildren<FormFieldProps>) {
-  const fieldId = useId();
+  const generatedId = useId();
+  const fieldId = id ?? generatedId;
   const { focusedFieldId, setFocusedFieldId } = useKeyboardToolbar();
   // The refusal holds until the value changes, whether by typing or from outside.
   const [valueAtRefusal, setValueAtRefusal] = useState<string | null>(null);

@@ -33,8 +33,6 @@ export function RootStack() {
 
   return (
     <Stack
-      // Keeps the route that the app was launched with until the Store is open.
-      UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
       screenOptions={{
         headerShown: false,
         animation: isMotionReduced ? 'none' : 'default',

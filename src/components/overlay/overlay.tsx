@@ -36,8 +36,9 @@ export function Overlay({
   const isMotionReduced = useReducedMotion();
   const margins = {
     paddingTop: insets.top + space.lg,
-    paddingBottom: bottomOffset,
-    paddingHorizontal: sideMargin,
+    // Slightly outside the bottom bar, so that a sheet's rounder corners cover it.
+    paddingBottom: bottomOffset - space.xs,
+    paddingHorizontal: sideMargin - space.xs,
   };
 
   return (

@@ -1,13 +1,14 @@
 import { useEffect, useImperativeHandle, useMemo, useRef, useState, type Ref } from 'react';
 import type { NativeScrollEvent } from 'react-native';
 
+import type { ListPosition } from '@/hooks/use-list-jump';
 import type { Passage } from '@/lib/passage/build-passage';
 import { locateSpan } from '@/lib/passage/locate-span';
 import { getBodyOffset, getRowPosition } from '@/lib/passage/row-position';
 import { doSpansOverlap, type Span } from '@/lib/text/span';
 import { useAppStateField } from '@/store/selectors';
 
-import { VirtualList, type ListPosition, type VirtualListHandle } from '../ui/virtual-list';
+import { VirtualList, type VirtualListHandle } from '../ui/virtual-list';
 import { PassageLine, type PassageLineHandlers } from './passage-line';
 import { ProgressLine } from './progress-line';
 

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { MAX_LENGTH } from '@/constants/limits';
-import { space } from '@/constants/theme';
+import { size, space } from '@/constants/theme';
 import { useFormValue } from '@/hooks/use-form-value';
 import type { ReadingForm } from '@/lib/form/reading-form';
 
@@ -42,6 +42,7 @@ export function EvidenceInputs({
     <View style={styles.inputs}>
       <Button variant="outline" icon="plus" label="Add evidence" onPress={openPicker} />
       <FormField
+        multiline
         isFramed
         label="Paste a quote"
         placeholder="Or paste a quote"
@@ -49,12 +50,14 @@ export function EvidenceInputs({
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="done"
+        submitBehavior="blurAndSubmit"
         limit={{ name: 'Quote', maxLength: MAX_LENGTH.quote, isTrimmed: true }}
         value={pendingQuote}
         error={quoteError}
         onChangeText={handleChangeText}
         onSubmitEditing={onAddQuote}
         frameStyle={styles.quoteFrame}
+        style={styles.quote}
       >
         <Button
           variant="plain"
@@ -70,5 +73,6 @@ export function EvidenceInputs({
 
 const styles = StyleSheet.create({
   inputs: { gap: space.sm },
+  quote: { maxHeight: size.growingField, paddingTop: space.md, paddingBottom: space.md },
   quoteFrame: { paddingRight: space.sm },
 });

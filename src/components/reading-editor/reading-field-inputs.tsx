@@ -8,6 +8,7 @@ import { formatNumber } from '@/lib/format/format-count';
 import { validateReadingFields } from '@/lib/validation/reading-fields';
 
 import { FormField } from '../form/form-field';
+import { TitleField } from '../form/title-field';
 import { AppText } from '../ui/app-text';
 import { SectionLabel } from '../ui/section-label';
 import { ConfidenceField } from './confidence-field';
@@ -24,11 +25,8 @@ export function ReadingFieldInputs({ form, hasSubmitted }: ReadingFieldInputsPro
 
   return (
     <View style={styles.fields}>
-      <FormField
-        label="Title"
-        placeholder="Title"
-        variant="titleMedium"
-        limit={{ name: 'Title', maxLength: MAX_LENGTH.readingTitle }}
+      <TitleField
+        maxLength={MAX_LENGTH.readingTitle}
         value={fields.title}
         error={errors.title}
         onChangeText={(title) => form.setFields({ title })}

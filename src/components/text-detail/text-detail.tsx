@@ -18,7 +18,6 @@ import { ThreadSwitch, type Thread } from '../threads/thread-switch';
 import { Timeline } from '../threads/timeline';
 import { Screen } from '../ui/screen';
 import { SegmentedControl } from '../ui/segmented-control';
-import type { ListPosition } from '../ui/virtual-list';
 import { FlaggedNotice } from './flagged-notice';
 import { TextActionBar } from './text-action-bar';
 import { TextHeader } from './text-header';
@@ -38,7 +37,7 @@ export function TextDetail({ text }: { text: TextSummary }) {
   const [thread, setThread] = useState<Thread>('Character Web');
   const [passageTool, setPassageTool] = useState<'find' | 'typeSize' | null>(null);
   const pane = segment === 'Threads' ? thread : segment;
-  const { isScrolled, trackScroll, scrollProps } = useSegmentScroll<ListPosition>(pane);
+  const { isScrolled, trackScroll, scrollProps } = useSegmentScroll(pane);
 
   function showSegment(nextSegment: typeof segment, tool: typeof passageTool = null) {
     setSegment(nextSegment);

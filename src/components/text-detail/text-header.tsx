@@ -27,7 +27,7 @@ export function TextHeader({ text, isCollapsed }: { text: TextSummary; isCollaps
       ]}
     >
       <View
-        onLayout={({ nativeEvent }) => setContentHeight(nativeEvent.layout.height)}
+        onLayout={({ nativeEvent }) => setContentHeight(nativeEvent.layout.height || null)}
         // Out of flow once measured, so that the animated height does not constrain the text.
         style={[styles.content, contentHeight !== null && styles.measuredContent]}
       >

@@ -8,6 +8,8 @@ import { validateTextFields } from '@/lib/validation/text-fields';
 
 import { FormField } from '../form/form-field';
 
+export const BODY_FIELD_ID = 'passage-text';
+
 export function BodyField({ form, hasSubmitted }: { form: TextForm; hasSubmitted: boolean }) {
   const body = useFormValue(form, (fields) => fields.body);
   const error = useFormValue(form, (fields) =>
@@ -16,6 +18,7 @@ export function BodyField({ form, hasSubmitted }: { form: TextForm; hasSubmitted
 
   return (
     <FormField
+      id={BODY_FIELD_ID}
       multiline
       isFlexible
       label="Passage text"

@@ -1,4 +1,5 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { MAX_LENGTH } from '@/constants/limits';
 import { color, maxFontScale, size, space } from '@/constants/theme';
@@ -6,23 +7,27 @@ import { useFormValue } from '@/hooks/use-form-value';
 import type { TextForm } from '@/lib/form/text-form';
 
 import { FormField } from '../form/form-field';
+import { useKeyboardToolbar } from '../form/keyboard-toolbar';
+import { TitleField } from '../form/title-field';
 import { IconCaption } from '../ui/icon-caption';
+import { BODY_FIELD_ID } from './body-field';
 
-/** The title and the author. */
+/** The title and the author. On a short screen they make room while the body is being typed. */
 export function HeadingFields({ form }: { form: TextForm }) {
   const title = useFormValue(form, (fields) => fields.title);
   const author = useFormValue(form, (fields) => fields.author);
   const hasBody = useFormValue(form, (fields) => fields.body !== '');
+  const { height, fontScale } = useWindowDimensions();
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const isBodyFocused = useKeyboardToolbar().focusedFieldId === BODY_FIELD_ID;
 
+  if (isKeyboardVisible && isBodyFocused && height / fontScale < size.shortWindow) {
+    return null;
+  }
   return (
     <View style={styles.fields}>
-      <FormField
-        label="Title"
-        placeholder="Title"
-        variant="titleMedium"
-        autoCapitalize="words"
-        maxFontSizeMultiplier={maxFontScale.compact}
-        limit={{ name: 'Title', maxLength: MAX_LENGTH.textTitle }}
+      <TitleField
+        maxLength={MAX_LENGTH.textTitle}
         value={title}
         onChangeText={(value) => form.setFields({ title: value })}
       />

@@ -37,7 +37,7 @@ export function ScreenTitle({ title, overline, detail, subtitle }: ScreenTitlePr
 }
 
 const styles = StyleSheet.create({
-  header: { gap: space.xs },
+  header: { gap: space.xxs },
   titleRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -45,5 +45,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: space.md,
   },
-  title: { flexShrink: 1, maxWidth: '100%' },
+  // The padding keeps descenders inside the box that `numberOfLines` clips to.
+  title: { flexShrink: 1, maxWidth: '100%', paddingBottom: space.xs },
 });

@@ -1,20 +1,13 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useImperativeHandle, useRef, useState, type Ref } from 'react';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState, type Ref } from 'react';
 import { StyleSheet, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 
 import { space } from '@/constants/theme';
 import { useBarLayout } from '@/hooks/use-bar-layout';
+import { useListJump, type ListPosition } from '@/hooks/use-list-jump';
 
 import { FadedViewport } from './faded-viewport';
-
-/** A point in a list that does not depend on the heights of other items. */
-export interface ListPosition {
-  index: number;
-  /** The distance from the item's top, as a fraction of its height. */
-  fraction: number;
-  /** Where the point appears: 0 (the default) at the viewport's top, 1 at its bottom. */
-  viewportFraction?: number;
-}
 
 export interface VirtualListHandle {
   scrollToPosition: (position: ListPosition) => void;
@@ -54,36 +47,38 @@ export function VirtualList<Item>({
   // The list stays hidden until it has reached this position, so that its top does not flash.
   const [pendingPosition, setPendingPosition] = useState(getInitialPosition);
 
-  async function scrollToPosition({ index, fraction, viewportFraction = 0 }: ListPosition) {
-    const list = listRef.current;
-    // FlashList aligns `viewPosition` of the item with the same fraction of the viewport.
-    await list?.scrollToIndex({
-      index,
-      viewPosition: fraction,
-      viewOffset: list.getWindowSize().height * (fraction - viewportFraction),
-    });
-  }
+  const paddingBottom = clearance + extraClearance;
+  const { jumpTo, alignList, endJump } = useListJump(listRef, paddingBottom, () =>
+    setPendingPosition(undefined),
+  );
+
+  // A covered list can be laid out again, for one when the type size changes on the screen above.
+  const isFocused = useIsFocused();
+  const lastPositionRef = useRef<ListPosition>(undefined);
+  const restorePosition = useEffectEvent(
+    () => lastPositionRef.current && jumpTo(lastPositionRef.current),
+  );
+  useEffect(() => {
+    if (isFocused) {
+      restorePosition();
+    }
+  }, [isFocused]);
 
   useImperativeHandle(ref, () => ({
-    scrollToPosition,
+    scrollToPosition: jumpTo,
     scrollToTop: () => listRef.current?.scrollToTop(),
   }));
 
-  async function restorePosition() {
-    if (pendingPosition) {
-      await scrollToPosition(pendingPosition);
-      setPendingPosition(undefined);
-    }
-  }
-
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
-    setPendingPosition(undefined);
+    alignList();
     const list = listRef.current;
     const index = list?.getFirstVisibleIndex() ?? 0;
     const layout = list?.getLayout(index);
-    if (list && layout?.height) {
+    if (isFocused && list && layout?.height) {
       const distance = nativeEvent.contentOffset.y - list.getFirstItemOffset() - layout.y;
-      onPositionChange?.({ index, fraction: distance / layout.height }, nativeEvent);
+      const position = { index, fraction: distance / layout.height };
+      lastPositionRef.current = position;
+      onPositionChange?.(position, nativeEvent);
     }
   }
 
@@ -99,11 +94,14 @@ export function VirtualList<Item>({
           contentContainerStyle={{
             paddingTop: space.md,
             paddingHorizontal: space.margin,
-            paddingBottom: clearance + extraClearance,
+            paddingBottom,
           }}
           renderItem={(info) => <View style={{ paddingBottom: gap }}>{renderItem?.(info)}</View>}
           onScroll={handleScroll}
-          onLoad={restorePosition}
+          onScrollBeginDrag={endJump}
+          onContentSizeChange={alignList}
+          onCommitLayoutEffect={alignList}
+          onLoad={() => pendingPosition && jumpTo(pendingPosition)}
           {...rest}
         />
       </View>

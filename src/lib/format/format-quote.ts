@@ -6,6 +6,13 @@ import type { EvidenceInput } from '../records';
 import { WHITESPACE_RUNS } from '../text/excerpt';
 import { formatLocation, formatParagraphNumber } from './format-location';
 
+/** Returns `text` with one space for each line break. */
+export function replaceLineBreaks(text: string): string {
+  return splitLines(text)
+    .map(({ start, end }) => text.slice(start, end))
+    .join(' ');
+}
+
 /** Sets a piece of a body for display: verse keeps its line breaks, and wrapped prose loses them. */
 export function formatQuote(quote: string, isVerse: boolean): string {
   return quote.replace(WHITESPACE_RUNS, (run) =>
