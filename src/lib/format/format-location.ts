@@ -20,10 +20,7 @@ export function formatLocation(passage: Passage, span: Span): string {
     span,
   );
   const paragraphs = formatRange('Paragraph', firstParagraphIndex + 1, lastParagraphIndex + 1);
-  if (firstLineNumber === null) {
-    return paragraphs;
-  }
-  // Line numbers restart after a heading, so the last one can be lower than the first.
-  const lastLine = Math.max(firstLineNumber, lastLineNumber ?? firstLineNumber);
-  return `${paragraphs}, ${formatRange('line', firstLineNumber, lastLine)}`;
+  return firstLineNumber === null || lastLineNumber === null
+    ? paragraphs
+    : `${paragraphs}, ${formatRange('line', firstLineNumber, lastLineNumber)}`;
 }
