@@ -143,6 +143,14 @@ describe.each(DAMAGES)('$name', (damage) => {
     expect(store.getScrollPosition('text-1')).toBe(0);
   });
 
+  it('in the draft of a Reading is removed with the text', async () => {
+    const { storage, store } = await openDamaged('readingDraft:reading-1', damage);
+
+    await store.deleteText('text-1');
+
+    expect(getKeys(storage)).not.toContain('readingDraft:reading-1');
+  });
+
   it('in a draft hides that draft only', async () => {
     const { store } = await openDamaged('textDraft:text-2', damage);
 

@@ -173,6 +173,18 @@ describe('removing a draft', () => {
 
     expect((await openStore(storage)).getDrafts()).toEqual([]);
   });
+
+  it('does not offer the leftover draft of a saved Reading after a partial clearReadings', async () => {
+    const { storage, store } = await openSampleLibrary('ios');
+    await store.saveDraft(NEW_READING);
+    failRemovals(storage);
+    await saveRecord(store, NEW_READING);
+    void storage.interrupt({ kind: 'reject', callIndex: 0, removedCount: 2 });
+
+    await Promise.allSettled([store.clearReadings()]);
+
+    expect((await openStore(storage)).getDrafts()).toEqual([]);
+  });
 });
 
 describe('discardDraft', () => {

@@ -52,6 +52,27 @@ describe('saveReading', () => {
     ]);
   });
 
+  it('rechecks evidence that was saved while the body was unreadable, once it is read', async () => {
+    const { storage, store } = await openSampleLibrary();
+    const evidence = [createLine('absent', 'Absent.', 'Absent.')];
+    storage.failReads();
+    await store.saveReading('new', 'text-1', createReadingFields({ evidence }));
+    storage.clearFailures();
+
+    await store.loadBody('text-1');
+
+    expect(store.getReading('new')?.evidence).toMatchObject([{ found: false }]);
+  });
+
+  it('rejects a save that arrives after the delete', async () => {
+    const { store } = await openSampleLibrary();
+    await store.deleteReading('reading-1');
+
+    await expect(store.saveReading('reading-1', 'text-1', createReadingFields())).rejects.toThrow(
+      'was deleted',
+    );
+  });
+
   it('sorts by confidence, then by updatedAt', async () => {
     const { store } = await openSampleLibrary();
 
@@ -131,6 +152,12 @@ describe('addEvidence', () => {
     expect(await store.addEvidence('reading-1', createLine('other', LAMP))).toBe('duplicate');
 
     expect(store.getReading('reading-1')).toBe(reading);
+  });
+
+  it('changes nothing for a line id that the Reading has', async () => {
+    const { store } = await openSampleLibrary();
+
+    expect(await store.addEvidence('reading-1', createLine('lamp', RAIN))).toBe('duplicate');
   });
 
   it('accepts a quote of 1,000 characters and rejects one of 1,001', async () => {

@@ -1,6 +1,7 @@
 import { describe, expect, it, vi } from 'vitest';
 
 import { MAX_CACHED_BODY_COUNT } from '../body-cache';
+import type { Store } from '../store';
 import {
   BODY,
   BODY_WITHOUT_LAMP,
@@ -93,6 +94,14 @@ describe('saveText', () => {
     await store.saveText('text-1', createTextFields({ body: BODY_WITHOUT_LAMP }));
 
     expect(snapshots).toEqual([[2, { status: 'ready', body: BODY_WITHOUT_LAMP }, [false, true]]]);
+  });
+
+  it('stores the rechecked evidence, so that the next open reads no body', async () => {
+    const { storage, store } = await openSampleLibrary();
+
+    await store.saveText('text-1', createTextFields({ body: BODY_WITHOUT_LAMP }));
+
+    expect((await openStore(storage)).getBodyState('text-1').status).toBe('loading');
   });
 
   it('clears a flag when the words are restored', async () => {
@@ -211,6 +220,22 @@ describe('saveScrollPosition', () => {
     expect(store.getScrollPosition('text-1')).toBe(19);
     await write;
     expect(listener).not.toHaveBeenCalled();
+  });
+
+  it('wins over the stored position that is being read', async () => {
+    const { storage, store } = await openSampleLibrary();
+    await store.saveScrollPosition('text-1', 5);
+    const relaunchedStore: Store = await openStore({
+      ...storage,
+      getItem(key) {
+        if (key === 'scrollPosition:text-1') void relaunchedStore.saveScrollPosition('text-1', 19);
+        return storage.getItem(key);
+      },
+    });
+
+    await relaunchedStore.loadBody('text-1');
+
+    expect(relaunchedStore.getScrollPosition('text-1')).toBe(19);
   });
 
   it('is clamped to a body that an edit shortened', async () => {
