@@ -2,6 +2,7 @@ import type { KeyValueStorage } from '@/lib/storage/key-value-storage';
 
 import { createLibraryEntries } from '../test/storage/library-entries';
 import { createMemoryStorage, type MemoryStorage } from '../test/storage/memory-storage';
+import { DRAFT_ENTRIES } from './samples/draft';
 import { EDGE_CASE_TEXTS } from './samples/edge-cases';
 import { createLargeLibrary } from './samples/large-library';
 import { SAMPLE_TEXTS } from './samples/sample-library';
@@ -18,6 +19,14 @@ const SCENARIOS: Record<string, () => KeyValueStorage> = {
   empty: () => createMemoryStorage(createLibraryEntries([])),
   large: () => createMemoryStorage(createLibraryEntries(createLargeLibrary())),
   'edge-cases': () => createMemoryStorage(createLibraryEntries(EDGE_CASE_TEXTS)),
+  'no-readings': () =>
+    createMemoryStorage(
+      createLibraryEntries(SAMPLE_TEXTS.map((text) => ({ ...text, readings: [] }))),
+    ),
+  draft: () => createMemoryStorage({ ...createLibraryEntries(SAMPLE_TEXTS), ...DRAFT_ENTRIES }),
+  // The editor never saves a blank body, so the passage of this text throws when it renders.
+  'render-error': () =>
+    createMemoryStorage(createLibraryEntries([{ id: 'blank', title: 'Blank body', body: '' }])),
   'failing-writes': () => createSampleStorage((storage) => storage.failWrites()),
   // Only the first read fails, so that Retry succeeds.
   'failing-open': () =>

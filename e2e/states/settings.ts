@@ -1,0 +1,42 @@
+import {
+  clearData,
+  getAlert,
+  getDialog,
+  getText,
+  tapButtons,
+  typeClearConfirmation,
+} from '../support/controls';
+import type { ScreenState } from './screen-state';
+
+export const SETTINGS_STATES: ScreenState[] = [
+  {
+    name: 'settings-filled',
+    route: '/settings',
+    getMarker: (page) => getText(page, '6 Readings. Your texts stay.'),
+  },
+  {
+    name: 'settings-nothing-to-clear',
+    scenario: 'empty',
+    route: '/settings',
+    getMarker: (page) => getText(page, 'No Readings to clear'),
+  },
+  {
+    name: 'settings-clear-readings',
+    route: '/settings',
+    performSteps: (page) => tapButtons(page, 'Clear all Readings'),
+    getMarker: (page) => getDialog(page, 'Clear all Readings?'),
+  },
+  {
+    name: 'settings-clear-library',
+    route: '/settings',
+    performSteps: (page) => typeClearConfirmation(page, 'Clear library'),
+    getMarker: (page) => getDialog(page, 'Clear library?'),
+  },
+  {
+    name: 'settings-clear-failed',
+    scenario: 'failing-writes',
+    route: '/settings',
+    performSteps: (page) => clearData(page, 'Clear library'),
+    getMarker: (page) => getAlert(page, "Couldn't delete"),
+  },
+];

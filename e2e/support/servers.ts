@@ -1,0 +1,14 @@
+const HOST = '127.0.0.1';
+
+function describeServer(directory: string, port: number) {
+  return {
+    command: `serve ${directory} --single --listen tcp://${HOST}:${port} --no-clipboard --no-port-switching --no-request-logging --no-compression`,
+    url: `http://${HOST}:${port}`,
+    // Otherwise serve asks the npm registry for its latest version.
+    env: { NO_UPDATE_CHECK: '1' },
+  };
+}
+
+// Both directories are written by `npm run export:preview`.
+export const PRODUCTION_SERVER = describeServer('dist/web', 8101);
+export const DEV_ENTRY_SERVER = describeServer('dev/dist', 8102);
