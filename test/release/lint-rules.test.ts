@@ -44,6 +44,7 @@ describe('the import direction', () => {
     { filePath: 'src/store/example.ts', specifier: '@/hooks/use-analysis' },
     { filePath: 'src/hooks/example.ts', specifier: '@/components/ui/button' },
     { filePath: 'src/app/example.tsx', specifier: '../../test/storage/memory-storage' },
+    { filePath: 'src/app/example.tsx', specifier: '../../dev/scenarios' },
     { filePath: 'index.ts', specifier: './test/storage/memory-storage' },
   ])('rejects $specifier in $filePath', async ({ filePath, specifier }) => {
     const ruleIds = await getErrorRuleIds(filePath, `import '${specifier}';`);
