@@ -25,10 +25,20 @@ interface EvidenceListProps {
   passage: Passage;
   header: ReactElement;
   footer: ReactElement;
+  /** Keeps the footer in view when its height changes. */
+  hasFooterError: boolean;
 }
 
 /** The editor's only scrolling view: the draggable lines, with the rest of the form around them. */
-export function EvidenceList({ ref, form, textId, passage, header, footer }: EvidenceListProps) {
+export function EvidenceList({
+  ref,
+  form,
+  textId,
+  passage,
+  header,
+  footer,
+  hasFooterError,
+}: EvidenceListProps) {
   const listRef = useRef<FlatList<EvidenceInput>>(null);
   const evidence = useFormValue(form, (fields) => fields.evidence);
   const pickEvidence = useEvidencePicker(textId);
@@ -76,6 +86,7 @@ export function EvidenceList({ ref, form, textId, passage, header, footer }: Evi
       containerStyle={styles.container}
       style={styles.container}
       contentContainerStyle={styles.content}
+      onContentSizeChange={() => hasFooterError && listRef.current?.scrollToEnd()}
       onDragBegin={() => void Haptics.selectionAsync()}
       onDragEnd={({ from, to }) => moveLine(from, to)}
       renderItem={({ item, getIndex, drag, isActive }) => (

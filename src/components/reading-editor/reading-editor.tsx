@@ -110,6 +110,7 @@ export function ReadingEditor({
         textId={text.id}
         passage={passage}
         header={<ReadingFieldInputs form={form} hasSubmitted={hasSubmitted} />}
+        hasFooterError={quoteError !== null}
         footer={
           <EvidenceInputs
             form={form}

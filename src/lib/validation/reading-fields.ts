@@ -1,8 +1,9 @@
 import { CONFIDENCE, MAX_LENGTH } from '@/constants/limits';
+import { formatLimitMessage } from '@/lib/format/format-count';
 import type { ReadingDraftFields, ReadingFields } from '@/lib/records';
 
 import { isValidConfidence } from './confidence';
-import { type FieldErrors, formatLimitMessage } from './field-errors';
+import type { FieldErrors } from './field-errors';
 
 type ReadingErrors = FieldErrors<'title' | 'hypothesis' | 'confidence'>;
 

@@ -1,7 +1,8 @@
 import { MAX_LENGTH } from '@/constants/limits';
+import { formatLimitMessage } from '@/lib/format/format-count';
 import type { TextFields } from '@/lib/records';
 
-import { type FieldErrors, formatLimitMessage } from './field-errors';
+import type { FieldErrors } from './field-errors';
 
 /** Measures each field as it is stored: `title` and `author` trimmed, `body` as entered. */
 export function validateTextFields(fields: TextFields): FieldErrors<keyof TextFields> {
@@ -20,7 +21,7 @@ export function validateTextFields(fields: TextFields): FieldErrors<keyof TextFi
 
   if (fields.body.length > MAX_LENGTH.body) {
     errors.body = formatLimitMessage('Text', MAX_LENGTH.body);
-  } else if (!/\S/.test(fields.body)) {
+  } else if (!/\P{White_Space}/u.test(fields.body)) {
     errors.body = 'Type or paste the passage';
   }
 
