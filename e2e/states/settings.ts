@@ -1,11 +1,5 @@
-import {
-  clearData,
-  getAlert,
-  getDialog,
-  getText,
-  tapButtons,
-  typeClearConfirmation,
-} from '../support/controls';
+import { getAlert, getDialog, getText, tapButtons } from '../support/controls';
+import { clearData, typeClearConfirmation } from '../support/flows';
 import type { ScreenState } from './screen-state';
 
 export const SETTINGS_STATES: ScreenState[] = [

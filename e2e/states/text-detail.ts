@@ -1,7 +1,6 @@
 import type { Page } from '@playwright/test';
 
 import {
-  findInPassage,
   getAlert,
   getButton,
   getDialog,
@@ -12,6 +11,7 @@ import {
   tapTabs,
   tapWords,
 } from '../support/controls';
+import { findInPassage } from '../support/flows';
 import type { ScreenState } from './screen-state';
 
 function selectSpan(page: Page) {

@@ -45,10 +45,19 @@ export async function tapTabs(page: Page, ...names: string[]): Promise<void> {
   }
 }
 
+/** Returns the pressable spans of the mounted passage rows. */
+export function getPassageSpans(page: Page): Locator {
+  return page.getByRole('presentation');
+}
+
+export function getProgressLine(page: Page): Locator {
+  return page.getByRole('slider', { name: 'Position in passage' });
+}
+
 /** Returns the passage's span of `word`, which includes the punctuation after it. */
 export function getWord(page: Page, word: string): Locator {
   const pattern = new RegExp(`^${word}\\W*$`);
-  return page.getByRole('presentation').filter({ hasText: pattern });
+  return getPassageSpans(page).filter({ hasText: pattern });
 }
 
 /** Taps words of the passage. Each of `words` must occur once in the mounted rows. */
@@ -63,20 +72,4 @@ export async function fillFields(page: Page, values: Record<string, string>): Pr
   for (const [name, value] of Object.entries(values)) {
     await getField(page, name).fill(value);
   }
-}
-
-export async function findInPassage(page: Page, query: string): Promise<void> {
-  await tapButtons(page, 'Find');
-  await fillFields(page, { 'Find in passage': query });
-}
-
-/** Opens the Settings dialog of `action`, and types its confirmation word. */
-export async function typeClearConfirmation(page: Page, action: string): Promise<void> {
-  await tapButtons(page, action);
-  await fillFields(page, { 'Type DELETE to confirm': 'DELETE' });
-}
-
-export async function clearData(page: Page, action: string): Promise<void> {
-  await typeClearConfirmation(page, action);
-  await tapButtons(getDialog(page, `${action}?`), action);
 }

@@ -1,4 +1,4 @@
-import type { Locator, Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 import { getBox, waitForStableLayout } from './layout';
 
@@ -34,6 +34,7 @@ export async function startDrag(page: Page, from: Point, to: Point) {
 
 /** Drags along `locator`, between two fractions of its width. */
 export async function dragAcross(locator: Locator, fromFraction: number, toFraction: number) {
+  await expect(locator).toBeVisible();
   await waitForStableLayout(locator.page());
   const from = await getPoint(locator, fromFraction);
   const endDrag = await startDrag(locator.page(), from, await getPoint(locator, toFraction));
@@ -42,4 +43,18 @@ export async function dragAcross(locator: Locator, fromFraction: number, toFract
 
 export async function swipeLeft(locator: Locator): Promise<void> {
   await dragAcross(locator, 0.9, 0.4);
+}
+
+/** Long-presses `handle` and drops it on `target`. The preview reorders only by mouse. */
+export async function dragWithMouse(handle: Locator, target: Locator): Promise<void> {
+  const page = handle.page();
+  await handle.hover();
+  await waitForStableLayout(page);
+  const { x, y } = await getPoint(target);
+  await page.mouse.down();
+  // The long press has registered once the row is lifted above the others.
+  await expect(page.locator('[style*="z-index: 999"]').filter({ has: handle })).toBeAttached();
+  await page.mouse.move(x, y, { steps: MOVE_STEP_COUNT });
+  await waitForStableLayout(page);
+  await page.mouse.up();
 }
