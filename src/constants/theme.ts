@@ -120,7 +120,8 @@ export const size = {
   badge: 26,
   node: 32,
   gutter: 32,
-  scrubber: 20,
+  scrubber: 24,
+  headerCollapse: 140,
   swipeAction: 92,
   figureColumn: 68,
   numberField: 80,
@@ -147,7 +148,7 @@ export const ringSize = {
 export const chartSize = {
   barChartHeight: 52,
   minBarHeight: 3,
-  maxBarWidth: 8,
+  maxBarWidth: 14,
   plotHeight: 18,
   plotHeightLarge: 28,
   plotPadding: 3,

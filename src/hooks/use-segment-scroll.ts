@@ -5,10 +5,13 @@ import { size } from '@/constants/theme';
 
 import type { ListPosition } from './use-list-jump';
 
-/** The header collapses past this offset, and expands again only at the top. */
-const COLLAPSE_OFFSET = size.touchTarget;
+/**
+ * The header collapses past this offset, and expands again only at the top. It exceeds the height
+ * that the header gives up, which Android takes out of a scroll in progress.
+ */
+const COLLAPSE_OFFSET = size.headerCollapse;
 /** With less to scroll, a collapse would leave no overflow and the header would spring back. */
-const MIN_OVERFLOW = 4 * size.touchTarget;
+const MIN_OVERFLOW = 2 * COLLAPSE_OFFSET;
 
 /** Remembers each pane's scroll position while it is unmounted, and whether it is scrolled. */
 export function useSegmentScroll(pane: string) {

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { maxFontScale, space } from '@/constants/theme';
+import { size, space } from '@/constants/theme';
 import type { ComparisonRow, ComparisonSide } from '@/lib/evidence/compare-evidence';
 import { formatNumber } from '@/lib/format/format-count';
 import type { Reading } from '@/lib/records';
@@ -24,13 +24,13 @@ const COLLAPSED_HYPOTHESIS_LENGTH = 120;
 
 export function ComparisonHeader({ first, second, rows }: ComparisonHeaderProps) {
   const [isExpanded, setIsExpanded] = useState(false);
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const isLong = [first, second].some(
     ({ hypothesis }) => hypothesis.length > COLLAPSED_HYPOTHESIS_LENGTH,
   );
   const isCollapsed = isLong && !isExpanded;
   // Half the width is too narrow for long or enlarged text.
-  const isStacked = isExpanded || fontScale > maxFontScale.compact;
+  const isStacked = isExpanded || width / fontScale < size.narrowWindow;
   const sharedCount = rows.filter(({ isShared }) => isShared).length;
 
   return (
@@ -69,9 +69,14 @@ function SideCard({ side, reading, isCollapsed, isStacked }: SideCardProps) {
     <View style={[surfaces.card, styles.card, !isStacked && styles.column]}>
       <View style={styles.cardTop}>
         <ConfidenceRing confidence={confidence} tone={SIDE_TONES[side]} />
+        {isStacked && (
+          <AppText variant="titleCompact" style={styles.inlineTitle}>
+            {title}
+          </AppText>
+        )}
         <SideBadge side={side} />
       </View>
-      <AppText variant="titleCompact">{title}</AppText>
+      {!isStacked && <AppText variant="titleCompact">{title}</AppText>}
       <AppText variant="proseSmall" tone="textPassage">
         {isCollapsed ? createExcerpt(hypothesis, COLLAPSED_HYPOTHESIS_LENGTH) : hypothesis}
       </AppText>
@@ -85,6 +90,7 @@ const styles = StyleSheet.create({
   card: { gap: space.sm, padding: space.md },
   column: { flex: 1 },
   cardTop: { flexDirection: 'row', alignItems: 'flex-start', justifyContent: 'space-between' },
+  inlineTitle: { flex: 1, alignSelf: 'center', paddingHorizontal: space.md },
   toggle: { alignSelf: 'center' },
   label: { marginTop: space.xl, marginBottom: space.sm },
   labelAfterToggle: { marginTop: space.sm },

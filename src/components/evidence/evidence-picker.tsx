@@ -14,6 +14,7 @@ import { useEvidenceRequest, type EvidenceRequest } from '@/store/evidence-reque
 import { useReadings } from '@/store/selectors';
 import { useStore } from '@/store/store-provider';
 
+import { BarFrame } from '../bar/bar-frame';
 import { EditorHeader } from '../form/editor-header';
 import { navigateBack } from '../navigation/routes';
 import type { LoadedText } from '../navigation/text-loader';
@@ -88,6 +89,7 @@ export function EvidencePicker({
         selection={selection}
         confirmLabel={replacedLine ? 'Replace line' : 'Add evidence'}
         confirmError={refusedSpan === selection ? MESSAGE.duplicateEvidence : saveError}
+        idleBar={<BarFrame />}
         isFindOpen={isFindOpen}
         onFindClose={() => setIsFindOpen(false)}
         onOffsetChange={(offset) => pickerOffsets.set(text.id, offset)}

@@ -20,7 +20,7 @@ export function FlaggedList({ text, passage }: LoadedText) {
   return (
     <ListScreen
       overline={text.title}
-      title="Not found"
+      title="Lines not found"
       subtitle={`${formatCount(items.length, 'evidence line')} to choose again`}
       items={items}
       gap={space.md}

@@ -43,5 +43,11 @@ export function SpanActions({ text, passage, span }: LoadedText & { span: Span }
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.lg, marginBottom: -space.md },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: space.md,
+    marginRight: -space.md,
+    marginBottom: -space.md,
+  },
 });

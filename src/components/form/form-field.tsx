@@ -10,7 +10,7 @@ import { surfaces } from '../ui/surfaces';
 import { FieldAccessory, useKeyboardToolbar } from './keyboard-toolbar';
 
 interface FormFieldProps extends Omit<InputProps, 'maxLength' | 'onFocus' | 'onBlur' | 'id'> {
-  /** Unique among the mounted editors; generated if absent. */
+  /** The toolbar's `focusedFieldId` while this field has focus; generated if absent. */
   id?: string;
   label: string;
   value: string;
@@ -71,7 +71,8 @@ export function FormField({
       >
         <Input
           aria-label={label}
-          inputAccessoryViewID={fieldId}
+          // Never a constant: iOS does not bind a recycled input to an id that it had before.
+          inputAccessoryViewID={generatedId}
           onChangeText={handleChangeText}
           onFocus={() => setFocusedFieldId(() => fieldId)}
           onBlur={() => setFocusedFieldId((current) => (current === fieldId ? null : current))}
@@ -81,7 +82,7 @@ export function FormField({
         {children}
       </View>
       <ErrorMessage message={message} style={styles.error} />
-      <FieldAccessory fieldId={fieldId} />
+      <FieldAccessory nativeId={generatedId} isFocused={focusedFieldId === fieldId} />
     </View>
   );
 }

@@ -36,16 +36,13 @@ export function useKeyboardToolbar(): ToolbarState {
 }
 
 /** The toolbar on iOS, where an accessory view binds to exactly one field. */
-export function FieldAccessory({ fieldId }: { fieldId: string }) {
-  const { focusedFieldId } = useKeyboardToolbar();
+export function FieldAccessory({ nativeId, isFocused }: { nativeId: string; isFocused: boolean }) {
   if (Platform.OS !== 'ios') {
     return null;
   }
   return (
-    <InputAccessoryView nativeID={fieldId} backgroundColor={color.surface}>
-      <View style={[surfaces.divided, styles.toolbar]}>
-        {focusedFieldId === fieldId && <ToolbarContent />}
-      </View>
+    <InputAccessoryView nativeID={nativeId} backgroundColor={color.surface}>
+      <View style={[surfaces.divided, styles.toolbar]}>{isFocused && <ToolbarContent />}</View>
     </InputAccessoryView>
   );
 }

@@ -42,12 +42,14 @@ export function InsightCard({
           {formatNumber(count)}
         </AppText>
         <View style={styles.labels}>
-          <AppText variant="titleSmall">{title}</AppText>
+          <View style={styles.titleRow}>
+            <AppText variant="titleSmall">{title}</AppText>
+            <Icon name="chevron-right" />
+          </View>
           <AppText variant="caption" tone="textMuted">
             {rule}
           </AppText>
         </View>
-        <Icon name="chevron-right" />
       </View>
       {count === 0 ? (
         <AppText variant="quoteSmall" tone="textMuted" style={[surfaces.divided, styles.none]}>
@@ -64,6 +66,7 @@ const styles = StyleSheet.create({
   card: { gap: space.md },
   summary: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   count: { minWidth: size.figureColumn },
+  titleRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   labels: { flex: 1 },
   none: { paddingTop: space.md },
 });

@@ -9,14 +9,14 @@ import { Button } from '../ui/button';
 import { Notice } from '../ui/notice';
 
 const LINE_PARAGRAPHS = 'This text has no blank lines, so each line counts as a paragraph.';
-const WRAPPED_LINES = 'The lines break mid-sentence. The editor can join them.';
+const WRAPPED_LINES = 'The lines break mid-sentence.';
 
 /** Says when the body's line breaks affect its counts or its look. */
 export function LayoutNotices({ textId, analysis }: { textId: string; analysis: Analysis }) {
   const { body, hasLineParagraphs } = analysis;
 
   if (isHardWrapped(body)) {
-    const message = hasLineParagraphs ? `${LINE_PARAGRAPHS} ${WRAPPED_LINES}` : WRAPPED_LINES;
+    const message = hasLineParagraphs ? LINE_PARAGRAPHS : WRAPPED_LINES;
     return (
       <Notice icon="align-left" message={message} style={styles.notice}>
         <Button

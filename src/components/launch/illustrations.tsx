@@ -47,7 +47,7 @@ export function InsightsIllustration() {
   return (
     <Collage back={charts}>
       <Emblem icon="lock" size="small" />
-      <Caption title="Only on this phone" detail="No account, no network" />
+      <Caption title="On this phone" detail="And nowhere else" />
     </Collage>
   );
 }

@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Directions, Gesture, GestureDetector } from 'react-native-gesture-handler';
 
-import { space } from '@/constants/theme';
+import { size, space } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useBarLayout } from '@/hooks/use-bar-layout';
 
@@ -41,6 +41,7 @@ interface OnboardingPagesProps {
 export function OnboardingPages({ error, onStart }: OnboardingPagesProps) {
   const [{ pageIndex, direction }, setPage] = useState({ pageIndex: 0, direction: 0 });
   const { bottomOffset } = useBarLayout();
+  const isShort = useWindowDimensions().height < size.shortWindow;
   const { title, description, Illustration } = PAGES[pageIndex]!;
   useAnnouncement(title);
 
@@ -76,7 +77,7 @@ export function OnboardingPages({ error, onStart }: OnboardingPagesProps) {
                 <AppText role="heading" variant="titleLarge">
                   {title}
                 </AppText>
-                <AppText variant="lead" tone="textMuted">
+                <AppText variant={isShort ? 'body' : 'lead'} tone="textMuted">
                   {description}
                 </AppText>
               </View>
@@ -100,7 +101,7 @@ export function OnboardingPages({ error, onStart }: OnboardingPagesProps) {
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
   page: { flexGrow: 1, paddingHorizontal: space.xl + space.xs },
-  illustration: { flexGrow: 2, justifyContent: 'center', paddingVertical: space.xl },
+  illustration: { flexGrow: 2, justifyContent: 'center', paddingVertical: space.lg },
   copy: { flexGrow: 1, gap: space.md },
   footer: { gap: space.xl, paddingTop: space.md, paddingHorizontal: space.xl + space.xs },
 });

@@ -57,7 +57,7 @@ export function Overlay({
           onPress={onClose}
           style={[StyleSheet.absoluteFill, hasScrim && styles.scrim]}
         />
-        <View style={[styles.area, kind === 'dialog' && styles.centeredArea, margins]}>
+        <View style={[styles.area, margins, kind === 'dialog' && styles.centeredArea]}>
           <View
             onAccessibilityEscape={onClose}
             style={[surfaces.floating, styles.panel, kind === 'dialog' && styles.dialog]}
@@ -85,7 +85,7 @@ const styles = StyleSheet.create({
   container: { flex: 1 },
   scrim: { backgroundColor: color.scrim },
   area: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
-  centeredArea: { justifyContent: 'center', alignItems: 'center' },
+  centeredArea: { justifyContent: 'center', alignItems: 'center', paddingHorizontal: space.lg },
   panel: { ...corners.dialog, flexShrink: 1 },
   dialog: { width: '100%', maxWidth: size.dialogMaxWidth },
   content: { gap: space.md, padding: space.margin },

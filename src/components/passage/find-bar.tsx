@@ -79,7 +79,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     padding: space.sm,
-    backgroundColor: color.surface,
+    backgroundColor: color.surfaceRaised,
   },
   field: { flex: 1 },
   status: { paddingRight: space.md },

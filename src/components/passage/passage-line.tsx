@@ -54,29 +54,33 @@ export const PassageLine = memo(function PassageLine({
     <View style={[styles.row, { paddingBottom: Math.round(fontSize * getGapScale(row)) }]}>
       <ParagraphMargin row={row} lineHeight={lineHeight} isParagraphCited={isParagraphCited} />
       <View style={[styles.indent, { width: row.indent * fontSize * passageScale.indentColumn }]} />
-      <Text
+      {/* iOS does not offer the accessibility actions of a Text, so a View carries them. */}
+      <View
+        accessible
         accessibilityActions={
           rowHighlights.length > 0 ? [SELECT_ACTION, READINGS_ACTION] : [SELECT_ACTION]
         }
         onAccessibilityAction={({ nativeEvent }) =>
           onAccessibilityAction(nativeEvent.actionName, row)
         }
-        style={[styles.text, { fontSize, lineHeight }]}
+        style={styles.content}
       >
-        {segments.map((segment, index) => (
-          <Text
-            key={index}
-            // Without a role, React Native announces each pressable word as a link.
-            role="none"
-            suppressHighlighting
-            onPress={() => onSegmentPress(segment)}
-            onLongPress={() => onSegmentLongPress(segment)}
-            style={highlightStyles[segment.highlight]}
-          >
-            {body.slice(segment.start, segment.end)}
-          </Text>
-        ))}
-      </Text>
+        <Text style={[styles.text, { fontSize, lineHeight }]}>
+          {segments.map((segment, index) => (
+            <Text
+              key={index}
+              // Without a role, React Native announces each pressable word as a link.
+              role="none"
+              suppressHighlighting
+              onPress={() => onSegmentPress(segment)}
+              onLongPress={() => onSegmentLongPress(segment)}
+              style={highlightStyles[segment.highlight]}
+            >
+              {body.slice(segment.start, segment.end)}
+            </Text>
+          ))}
+        </Text>
+      </View>
       <VerseMargin row={row} lineHeight={lineHeight} />
     </View>
   );
@@ -94,5 +98,6 @@ function getGapScale({ isParagraphEnd, isLineEnd, isVerse, lineNumber }: Passage
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start', marginLeft: -space.md },
   indent: { maxWidth: '25%' },
-  text: { ...typography.passage, flex: 1, color: color.textPassage },
+  content: { flex: 1 },
+  text: { ...typography.passage, color: color.textPassage },
 });

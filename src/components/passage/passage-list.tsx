@@ -100,6 +100,8 @@ export function PassageList({
       />
       <VirtualList
         ref={listRef}
+        // Lets a hardware keyboard scroll the passage, which holds nothing else to focus.
+        tabIndex={0}
         data={rows}
         keyExtractor={(row) => String(row.start)}
         extraClearance={extraClearance}

@@ -11,7 +11,7 @@ import { AddToReadingSheet } from '../evidence/add-to-reading-sheet';
 import { CitingReadingsSheet } from '../evidence/citing-readings-sheet';
 import type { PassageScrollProps } from './passage-list';
 import { PassageView, type FindVisibilityProps } from './passage-view';
-import { SelectionHint, useRetireSelectionHint } from './selection-hint';
+import { SelectionHint } from './selection-hint';
 
 interface PassageReaderProps extends PassageScrollProps, FindVisibilityProps {
   textId: string;
@@ -39,7 +39,6 @@ export function PassageReader({
   const [pressedEvidence, setPressedEvidence] = useState<{ span: Span; word: Span | null } | null>(
     null,
   );
-  useRetireSelectionHint(selection !== null);
 
   useEffect(() => {
     if (markedSpan) {
@@ -56,6 +55,7 @@ export function PassageReader({
   const pressedWord = pressedEvidence?.word;
   return (
     <>
+      <SelectionHint hasSelection={selection !== null} />
       <PassageView
         passage={passage}
         initialSpan={target}
@@ -63,12 +63,7 @@ export function PassageReader({
         evidenceSpans={evidenceSpans}
         selection={selection}
         confirmLabel="Use as evidence"
-        idleBar={
-          <>
-            {bottomBar}
-            <SelectionHint />
-          </>
-        }
+        idleBar={bottomBar}
         onSelectionChange={setSelection}
         onConfirm={() => setIsCiting(true)}
         onEvidencePress={(span, word) => setPressedEvidence({ span, word })}

@@ -30,7 +30,7 @@ interface PassageViewProps extends PassageScrollProps, FindVisibilityProps {
   confirmLabel: string;
   confirmError?: string | null;
   /** Shown while neither Find nor a selection needs the bottom of the screen. */
-  idleBar?: ReactNode;
+  idleBar: ReactNode;
   onSelectionChange: (selection: Span | null) => void;
   onConfirm: (selection: Span) => void;
   /** If given, a tap on evidence calls it, and only a long press starts a selection there. */

@@ -19,6 +19,8 @@ interface ProgressLineProps {
   onSeek: (bodyOffset: number) => void;
 }
 
+/** Makes a full-size target. iOS needs it on the view, Android on the gesture. */
+const HIT_SLOP = { top: space.sm, bottom: space.md };
 const ACCESSIBILITY_STEP = 0.1;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
@@ -42,7 +44,7 @@ export function ProgressLine({ passage, progress, onSeek }: ProgressLineProps) {
     .withTestId('progress-line')
     .runOnJS(true)
     .activeOffsetX([-space.xs, space.xs])
-    .hitSlop({ vertical: (size.touchTarget - size.scrubber) / 2 })
+    .hitSlop(HIT_SLOP)
     .onUpdate(({ x }) => setDragProgress(seekTo(x / width)))
     .onFinalize(() => setDragProgress(null));
 
@@ -50,7 +52,9 @@ export function ProgressLine({ passage, progress, onSeek }: ProgressLineProps) {
     <GestureDetector gesture={drag}>
       <View
         accessible
-        role="slider"
+        // On iOS, only this spelling of the slider role is adjustable with VoiceOver.
+        accessibilityRole="adjustable"
+        hitSlop={HIT_SLOP}
         aria-label="Position in passage"
         aria-valuemin={1}
         aria-valuemax={passage.paragraphs.length}
@@ -84,7 +88,7 @@ const styles = StyleSheet.create({
     height: size.scrubber,
     marginHorizontal: space.margin,
     justifyContent: 'flex-end',
-    paddingBottom: space.xs,
+    paddingBottom: space.sm,
   },
   track: { ...corners.track, height: size.rule, backgroundColor: color.border },
   draggedTrack: { height: size.track },

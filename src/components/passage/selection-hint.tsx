@@ -1,48 +1,47 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { corners, space } from '@/constants/theme';
-import { useBarLayout } from '@/hooks/use-bar-layout';
+import { maxFontScale, space } from '@/constants/theme';
 import { ignoreFailure } from '@/lib/storage/ignore-failure';
 import { useAppStateField } from '@/store/selectors';
 import { useStore } from '@/store/store-provider';
 
-import { IconCaption } from '../ui/icon-caption';
-import { surfaces } from '../ui/surfaces';
+import { AppText } from '../ui/app-text';
 
-/** Floats above the bottom bar until the reader first selects a span. */
-export function SelectionHint() {
-  const hasSelectedSpan = useAppStateField('hasSelectedSpan');
-  const { clearance } = useBarLayout();
-
-  return hasSelectedSpan ? null : (
-    <IconCaption
-      icon="feather"
-      tone="accent"
-      text="Tap a word to start a quote"
-      style={[surfaces.floating, styles.hint, { bottom: clearance - space.xl }]}
-    />
-  );
-}
-
-export function useRetireSelectionHint(hasSelection: boolean): void {
+/** Guides the reader's first selection ever, and is gone once that selection ends. */
+export function SelectionHint({ hasSelection }: { hasSelection: boolean }) {
   const store = useStore();
+  const hasSelectedSpan = useAppStateField('hasSelectedSpan');
+  // Staying through the selection keeps the words from moving between the first tap and the last.
+  const [isVisible, setIsVisible] = useState(!hasSelectedSpan);
+  if (isVisible && hasSelectedSpan && !hasSelection) {
+    setIsVisible(false);
+  }
+
   useEffect(() => {
-    if (hasSelection && !store.getAppState().hasSelectedSpan) {
+    if (hasSelection && !hasSelectedSpan) {
       // If the write fails, the hint only shows again.
       void ignoreFailure(store.updateAppState({ hasSelectedSpan: true }));
     }
-  }, [store, hasSelection]);
+  }, [store, hasSelection, hasSelectedSpan]);
+
+  return isVisible ? (
+    <AppText
+      variant="caption"
+      tone="accent"
+      maxFontSizeMultiplier={maxFontScale.title}
+      style={styles.hint}
+    >
+      {hasSelection ? 'Now tap its last word' : 'Tap a word to start a quote'}
+    </AppText>
+  ) : null;
 }
 
 const styles = StyleSheet.create({
   hint: {
-    ...corners.chip,
-    position: 'absolute',
-    alignSelf: 'center',
-    maxWidth: '90%',
-    paddingHorizontal: space.md,
-    paddingVertical: space.xs,
-    pointerEvents: 'none',
+    marginTop: space.sm,
+    marginBottom: -space.sm,
+    paddingHorizontal: space.margin,
+    textAlign: 'center',
   },
 });

@@ -70,18 +70,19 @@ export function SelectionPanel({
       >
         <GradientFill name="raised" />
         <View style={styles.summary}>
-          <AppText
+          <View
+            accessible
             accessibilityHint={spokenQuote}
             accessibilityActions={ACCESSIBILITY_ACTIONS}
             onAccessibilityAction={({ nativeEvent }) =>
               onChange(ADJUSTMENTS[nativeEvent.actionName]?.(passage, selection) ?? selection)
             }
-            variant="caption"
-            tone="textMuted"
             style={styles.location}
           >
-            {formatLocation(passage, selection)} · {formatCount(countWords(quote), 'word')}
-          </AppText>
+            <AppText variant="caption" tone="textMuted">
+              {formatLocation(passage, selection)} · {formatCount(countWords(quote), 'word')}
+            </AppText>
+          </View>
           <InlineAction label="Clear" onPress={() => onChange(null)} style={styles.clear} />
         </View>
         <ErrorMessage message={isTooLong ? lengthError : error} style={styles.error} />
@@ -122,5 +123,5 @@ const styles = StyleSheet.create({
   clear: { justifyContent: 'flex-end' },
   error: { paddingHorizontal: space.xs, paddingBottom: space.md },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  button: { flexGrow: 1, minWidth: '40%', maxWidth: '100%', paddingHorizontal: space.md },
+  button: { flexGrow: 1, minWidth: '40%', maxWidth: '100%', paddingHorizontal: space.sm },
 });

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
 import type { FlatList } from 'react-native-gesture-handler';
 
-import { space } from '@/constants/theme';
+import { size, space } from '@/constants/theme';
 import { useFormValue } from '@/hooks/use-form-value';
 import { moveItem, type ReadingForm } from '@/lib/form/reading-form';
 import type { Passage } from '@/lib/passage/build-passage';
@@ -40,12 +40,25 @@ export function EvidenceList({
   hasFooterError,
 }: EvidenceListProps) {
   const listRef = useRef<FlatList<EvidenceInput>>(null);
+  const contentHeightRef = useRef(0);
   const evidence = useFormValue(form, (fields) => fields.evidence);
   const pickEvidence = useEvidencePicker(textId);
 
+  // FlatList's own scrollToEnd ignores an empty list and the keyboard's inset.
+  function scrollToEnd() {
+    listRef.current?.scrollToOffset({ offset: contentHeightRef.current });
+  }
+
+  function handleContentSizeChange(_width: number, height: number) {
+    contentHeightRef.current = height;
+    if (hasFooterError) {
+      scrollToEnd();
+    }
+  }
+
   useImperativeHandle(ref, () => ({
     scrollToTop: () => listRef.current?.scrollToOffset({ offset: 0 }),
-    scrollToEnd: () => listRef.current?.scrollToEnd(),
+    scrollToEnd,
   }));
 
   function moveLine(fromIndex: number, toIndex: number) {
@@ -86,7 +99,7 @@ export function EvidenceList({
       containerStyle={styles.container}
       style={styles.container}
       contentContainerStyle={styles.content}
-      onContentSizeChange={() => hasFooterError && listRef.current?.scrollToEnd()}
+      onContentSizeChange={handleContentSizeChange}
       onDragBegin={() => void Haptics.selectionAsync()}
       onDragEnd={({ from, to }) => moveLine(from, to)}
       renderItem={({ item, getIndex, drag, isActive }) => (
@@ -106,5 +119,6 @@ export function EvidenceList({
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
-  content: { paddingHorizontal: space.margin, paddingBottom: space.xxl },
+  // iOS measures the keyboard's inset before the footer gives way to the accessory view.
+  content: { paddingHorizontal: space.margin, paddingBottom: space.lg + size.control },
 });

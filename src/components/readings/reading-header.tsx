@@ -13,6 +13,8 @@ import { SectionLabel } from '../ui/section-label';
 import { surfaces } from '../ui/surfaces';
 import { Touchable } from '../ui/touchable';
 
+const LONG_TITLE_LENGTH = 48;
+
 /** Everything in Reading Detail above the evidence lines. */
 export function ReadingHeader({ reading }: { reading: Reading }) {
   const textTitle = useText(reading.textId)?.title;
@@ -30,7 +32,11 @@ export function ReadingHeader({ reading }: { reading: Reading }) {
         <Icon name="chevron-right" size="small" tone="accent" />
       </Touchable>
       <View style={styles.titleRow}>
-        <AppText role="heading" variant="titleMedium" style={styles.title}>
+        <AppText
+          role="heading"
+          variant={reading.title.length > LONG_TITLE_LENGTH ? 'titleDialog' : 'titleMedium'}
+          style={styles.title}
+        >
           {reading.title}
         </AppText>
         <ConfidenceRing size="large" confidence={reading.confidence} />
@@ -49,8 +55,8 @@ export function ReadingHeader({ reading }: { reading: Reading }) {
 const styles = StyleSheet.create({
   textLink: { flexDirection: 'row', alignItems: 'center', gap: space.xs, marginTop: -space.md },
   textTitle: { flexShrink: 1 },
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: space.lg },
-  title: { flex: 1 },
+  titleRow: { flexDirection: 'row', alignItems: 'flex-start', gap: space.lg },
+  title: { flex: 1, alignSelf: 'center' },
   hypothesisLabel: { marginTop: space.xl, marginBottom: space.sm },
   evidenceLabel: { marginTop: space.xl, paddingTop: space.xl, marginBottom: space.lg },
 });

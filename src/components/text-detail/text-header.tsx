@@ -2,18 +2,27 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 
-import { duration, space } from '@/constants/theme';
+import { duration, maxFontScale, space } from '@/constants/theme';
 import { formatCount } from '@/lib/format/format-count';
 import type { TextSummary } from '@/lib/records';
+import { createExcerpt } from '@/lib/text/excerpt';
 
 import { AppText } from '../ui/app-text';
 import { FadeIn } from '../ui/fade-in';
+
+/** A longer author is cut, so that the header leaves room for the passage. */
+const MAX_AUTHOR_LENGTH = 48;
 
 /** The title, author and word count, or the title alone on one line. Its height animates. */
 export function TextHeader({ text, isCollapsed }: { text: TextSummary; isCollapsed: boolean }) {
   const [contentHeight, setContentHeight] = useState<number | null>(null);
   const transitionDuration = useReducedMotion() ? 0 : duration.fade;
-  const details = [text.author, formatCount(text.wordCount, 'word')].filter(Boolean).join(' · ');
+  const details = [
+    createExcerpt(text.author, MAX_AUTHOR_LENGTH),
+    formatCount(text.wordCount, 'word'),
+  ]
+    .filter(Boolean)
+    .join(' · ');
 
   return (
     <Animated.View
@@ -47,7 +56,9 @@ export function TextHeader({ text, isCollapsed }: { text: TextSummary; isCollaps
             <AppText role="heading" variant="titleMedium" numberOfLines={3}>
               {text.title}
             </AppText>
-            <AppText tone="textMuted">{details}</AppText>
+            <AppText tone="textMuted" maxFontSizeMultiplier={maxFontScale.title}>
+              {details}
+            </AppText>
           </FadeIn>
         )}
       </View>

@@ -24,6 +24,11 @@ export function InlineAction({ label, icon, style, ...rest }: InlineActionProps)
 }
 
 const styles = StyleSheet.create({
-  action: { flexDirection: 'row', alignItems: 'center', gap: space.sm, maxWidth: '100%' },
+  action: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs + space.xxs,
+    maxWidth: '100%',
+  },
   label: { flexShrink: 1 },
 });

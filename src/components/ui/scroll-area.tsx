@@ -11,6 +11,8 @@ export function ScrollArea(props: ScrollViewProps) {
   return (
     <FadedViewport>
       <ScrollView
+        // A dialog opened from here would otherwise lose its first tap to hiding the keyboard.
+        keyboardShouldPersistTaps="handled"
         showsVerticalScrollIndicator={false}
         contentContainerStyle={[styles.content, { paddingBottom: clearance }]}
         {...props}

@@ -45,7 +45,7 @@ export function SegmentedControl<Option extends string>({
 
 const styles = StyleSheet.create({
   control: { flexDirection: 'row', paddingHorizontal: space.xs },
-  segment: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  segment: { flexGrow: 1, flexShrink: 1, alignItems: 'center', justifyContent: 'center' },
   indicator: {
     ...StyleSheet.absoluteFill,
     ...corners.chip,

@@ -17,6 +17,8 @@ export function Touchable({ style, ...rest }: TouchableProps) {
   return (
     <Pressable
       role="button"
+      // Android would otherwise dim each layer of a gradient button separately.
+      needsOffscreenAlphaCompositing
       style={({ pressed }) => [
         styles.target,
         style,

@@ -1,11 +1,14 @@
 import { useLocalSearchParams } from 'expo-router';
 
 import { CompareScreen } from '@/components/compare/compare-screen';
-import { NotFound } from '@/components/navigation/not-found';
+import { RecordGuard } from '@/components/navigation/record-guard';
 import { useText } from '@/store/selectors';
 
 export default function CompareRoute() {
   const { textId, readingId } = useLocalSearchParams<{ textId: string; readingId?: string }>();
-  const text = useText(textId);
-  return text ? <CompareScreen text={text} readingId={readingId} /> : <NotFound subject="text" />;
+  return (
+    <RecordGuard record={useText(textId)} subject="text">
+      {(text) => <CompareScreen text={text} readingId={readingId} />}
+    </RecordGuard>
+  );
 }

@@ -1,11 +1,14 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { NotFound } from '@/components/navigation/not-found';
+import { RecordGuard } from '@/components/navigation/record-guard';
 import { TextDetail } from '@/components/text-detail/text-detail';
 import { useText } from '@/store/selectors';
 
 export default function TextRoute() {
   const { textId } = useLocalSearchParams<{ textId: string }>();
-  const text = useText(textId);
-  return text ? <TextDetail key={textId} text={text} /> : <NotFound subject="text" />;
+  return (
+    <RecordGuard key={textId} record={useText(textId)} subject="text">
+      {(text) => <TextDetail text={text} />}
+    </RecordGuard>
+  );
 }

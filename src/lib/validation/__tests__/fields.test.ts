@@ -26,6 +26,10 @@ describe('validateTextFields', () => {
     });
   });
 
+  it('refuses a body of U+0085 line breaks, which has no paragraph', () => {
+    expect(validateTextFields({ ...TEXT, body: '\u0085' }).body).toBe('Type or paste the passage');
+  });
+
   it('does not count the whitespace around a title', () => {
     expect(validateTextFields({ ...TEXT, title: ` ${'a'.repeat(200)} ` })).toEqual({});
   });
