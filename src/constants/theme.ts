@@ -123,7 +123,7 @@ export const size = {
   scrubber: 24,
   headerCollapse: 140,
   swipeAction: 92,
-  figureColumn: 68,
+  figureColumn: 72,
   numberField: 80,
   hypothesisField: 108,
   /** A title or a pasted quote grows to this height, then scrolls. */
@@ -153,7 +153,7 @@ export const chartSize = {
   plotHeightLarge: 28,
   plotPadding: 3,
   /** In hundredths of the plot's width. */
-  tickWidth: 1.1,
+  tickWidth: 0.85,
   tickWidthLarge: 0.6,
   webHeight: 260,
   webLabelHeight: 20,

@@ -20,6 +20,9 @@ interface InsightCardProps {
   onPress: () => void;
 }
 
+/** A higher count is set smaller, so that the three cards stay aligned. */
+const MAX_LARGE_FIGURE = 999;
+
 /** One count with its rule. `children` is its chart. */
 export function InsightCard({
   title,
@@ -38,7 +41,11 @@ export function InsightCard({
       style={[surfaces.card, styles.card]}
     >
       <View style={styles.summary}>
-        <AppText variant="figure" tone={count === 0 ? 'textMuted' : tone} style={styles.count}>
+        <AppText
+          variant={count > MAX_LARGE_FIGURE ? 'titleMedium' : 'figure'}
+          tone={count === 0 ? 'textMuted' : tone}
+          style={styles.count}
+        >
           {formatNumber(count)}
         </AppText>
         <View style={styles.labels}>

@@ -58,13 +58,14 @@ export function useToast(): ShowToast {
 const styles = StyleSheet.create({
   toast: {
     position: 'absolute',
-    left: space.lg,
-    right: space.lg,
+    alignSelf: 'center',
+    maxWidth: '90%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,
-    padding: space.lg,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
     pointerEvents: 'none',
   },
-  message: { flex: 1 },
+  message: { flexShrink: 1 },
 });
