@@ -1,0 +1,15 @@
+import { act } from '@testing-library/react-native';
+
+const FRAME_MS = 16;
+const IDLE_FRAME_COUNT = 4;
+
+export async function advanceTime(durationMs: number): Promise<void> {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+/** Renders a few frames, in which storage calls, navigation and list layout complete. */
+export async function waitUntilIdle(): Promise<void> {
+  for (let frame = 0; frame < IDLE_FRAME_COUNT; frame++) {
+    await advanceTime(FRAME_MS);
+  }
+}
