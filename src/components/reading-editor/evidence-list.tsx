@@ -29,6 +29,8 @@ interface EvidenceListProps {
   hasFooterError: boolean;
 }
 
+const MOUNTED_SCREEN_COUNT = 5;
+
 /** The editor's only scrolling view: the draggable lines, with the rest of the form around them. */
 export function EvidenceList({
   ref,
@@ -91,6 +93,7 @@ export function EvidenceList({
       ListFooterComponent={footer}
       // An eager drag gesture would take touches from the scroll view and the slider.
       activationDistance={space.md}
+      windowSize={MOUNTED_SCREEN_COUNT}
       automaticallyAdjustKeyboardInsets
       // Android would otherwise detach a focused field that scrolls out of view.
       removeClippedSubviews={false}
