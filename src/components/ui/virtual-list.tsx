@@ -52,7 +52,7 @@ export function VirtualList<Item>({
     setPendingPosition(undefined),
   );
 
-  // A covered list can be laid out again, for one when the type size changes on the screen above.
+  // A covered list may have been laid out again, as after a change of the type size.
   const isFocused = useIsFocused();
   const lastPositionRef = useRef<ListPosition>(undefined);
   const restorePosition = useEffectEvent(
@@ -97,6 +97,8 @@ export function VirtualList<Item>({
             paddingBottom,
           }}
           renderItem={(info) => <View style={{ paddingBottom: gap }}>{renderItem?.(info)}</View>}
+          // A hidden list cannot measure its items, so it renders again when it is shown.
+          extraData={isFocused}
           onScroll={handleScroll}
           onScrollBeginDrag={endJump}
           onContentSizeChange={alignList}
