@@ -1,16 +1,15 @@
 import type { Page } from '@playwright/test';
 
 import { createLibraryEntries, type TextSeed } from '../../test/storage/library-entries';
-import { PRODUCTION_SERVER } from './servers';
 
 /** Launches the production export at `route`, with `texts` in the storage behind AsyncStorage. */
 export async function launchWithTexts(page: Page, texts: readonly TextSeed[], route = '/') {
-  const entries = Object.entries(createLibraryEntries(texts));
-  const localStorage = entries.map(([name, value]) => ({ name, value }));
-  await page.context().setStorageState({
-    cookies: [],
-    origins: [{ origin: PRODUCTION_SERVER.url, localStorage }],
-  });
+  await page.addInitScript((entries) => {
+    // The script runs again at each relaunch, which must find what the app has stored since.
+    if (localStorage.length === 0) {
+      Object.entries(entries).forEach(([key, value]) => localStorage.setItem(key, value));
+    }
+  }, createLibraryEntries(texts));
   await page.goto(route);
 }
 
