@@ -6,7 +6,6 @@ export const color = {
   border: '#FFEED617',
   borderStrong: '#FFEED62E',
   scrim: '#000000A6',
-  transparent: '#00000000',
   textPrimary: '#F3ECE1',
   textPassage: '#E3DACB',
   textMuted: '#A19B93',
@@ -133,6 +132,24 @@ export const size = {
   /** Below these window dimensions, layouts switch to their compact form. */
   narrowWindow: 360,
   shortWindow: 660,
+} as const;
+
+/** Widths relative to the parent. */
+export const relativeWidth = {
+  headerSide: '24%',
+  maxIndent: '25%',
+  pairedButton: '40%',
+  echoPlot: '44%',
+  toast: '90%',
+} as const;
+
+/** Sizes relative to the element's main dimension. The mark's are those of the app icon. */
+export const proportion = {
+  markRadius: 0.29,
+  markGlyph: 0.62,
+  markBaselineShift: 0.2,
+  percentSign: 0.68,
+  barFill: 0.6,
 } as const;
 
 export const iconSize = { small: 14, medium: 18, large: 22, hero: 32 } as const;

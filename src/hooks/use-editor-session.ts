@@ -18,7 +18,7 @@ interface EditorSessionOptions<Fields> {
 
 export type EditorSession = ReturnType<typeof useEditorSession>;
 
-/** The life cycle that both editors share: drafts, one save, and the question before leaving. */
+/** The life cycle that both editors share: drafts, one save, and the discard confirmation. */
 export function useEditorSession<Fields>({
   form,
   isChanged,

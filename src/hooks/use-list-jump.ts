@@ -42,7 +42,7 @@ function getTargetOffset<Item>(
 export function useListJump<Item>(
   listRef: RefObject<FlashListRef<Item> | null>,
   bottomPadding: number,
-  onArrive: () => void,
+  onAligned: () => void,
 ) {
   const jumpRef = useRef<Jump | null>(null);
   const timerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
@@ -52,7 +52,7 @@ export function useListJump<Item>(
   function endJump() {
     clearTimeout(timerRef.current);
     jumpRef.current = null;
-    onArrive();
+    onAligned();
   }
 
   function alignList() {
@@ -70,7 +70,7 @@ export function useListJump<Item>(
     if (Math.abs(targetOffset - list.getAbsoluteLastScrollOffset()) > 1) {
       list.scrollToOffset({ offset: targetOffset, animated: false });
     } else {
-      onArrive();
+      onAligned();
     }
   }
 

@@ -1,18 +1,32 @@
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 
+import { mapOffset } from '@/lib/passage/map-offset';
 import { useStore } from '@/store/store-provider';
 
 import { useDelayedWrite } from './use-delayed-write';
 
-/** Reads and records the body offset at which the reader stopped. */
-export function useReadingPosition(textId: string) {
+/** Reads and records the offset at which the reader stopped, and carries it through an edit. */
+export function useReadingPosition(textId: string, body: string | undefined) {
   const store = useStore();
-  const offsetRef = useRef<number | null>(null);
-  const getOffset = () => offsetRef.current ?? store.getScrollPosition(textId);
+  const positionRef = useRef<{ body: string; offset: number } | null>(null);
+
+  function getOffset(): number {
+    const position = positionRef.current;
+    return position
+      ? mapOffset(position.body, body ?? position.body, position.offset)
+      : store.getScrollPosition(textId);
+  }
+
   const scheduleWrite = useDelayedWrite(() => void store.saveScrollPosition(textId, getOffset()));
 
+  useEffect(() => {
+    if (positionRef.current) {
+      scheduleWrite();
+    }
+  }, [body, scheduleWrite]);
+
   function setOffset(offset: number) {
-    offsetRef.current = offset;
+    positionRef.current = body === undefined ? null : { body, offset };
     scheduleWrite();
   }
 

@@ -10,7 +10,7 @@ import type { ListPosition } from './use-list-jump';
  * that the header gives up, which Android takes out of a scroll in progress.
  */
 const COLLAPSE_OFFSET = size.headerCollapse;
-/** With less to scroll, a collapse would leave no overflow and the header would spring back. */
+/** With less to scroll, a collapse would leave no overflow and the header would expand again. */
 const MIN_OVERFLOW = 2 * COLLAPSE_OFFSET;
 
 /** Remembers each pane's scroll position while it is unmounted, and whether it is scrolled. */

@@ -49,7 +49,7 @@ export interface AppState {
   readonly schemaVersion: number;
   readonly onboardingDone: boolean;
   readonly passageFontSize: number;
-  /** True once the reader has selected a span, which retires the selection hint. */
+  /** True once the reader has selected a span, which hides the selection hint. */
   readonly hasSelectedSpan: boolean;
 }
 

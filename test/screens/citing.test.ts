@@ -138,15 +138,22 @@ describe('Citing from a list', () => {
     expect(getEvidenceLines()).toEqual([`${sentence}, Paragraph 1`]);
   });
 
-  it('opens a span over 1,000 characters selected, and allows it once trimmed', async () => {
+  it('opens a span over 1,000 characters selected, with the reason', async () => {
     await renderLibrary(createLibrary(LONG_SENTENCE), '/texts/harbour/tensions');
 
     await pressButton('Use as evidence');
+
     expect(getHighlightedText('active')).toBe(LONG_SENTENCE);
     expect(screen.getByText(/^This is 1,143 characters, and the limit is 1,000/)).toBeOnTheScreen();
     expect(getButton('Use as evidence')).toBeDisabled();
+  });
+
+  it('allows a span over 1,000 characters once it is trimmed', async () => {
+    await renderLibrary(createLibrary(LONG_SENTENCE), '/texts/harbour/tensions');
+    await pressButton('Use as evidence');
 
     await pressWords('middle');
+
     expect(getButton('Use as evidence')).toBeEnabled();
   });
 });

@@ -127,11 +127,20 @@ describe('Compare', () => {
 describe('Repairing a flagged line', () => {
   const flaggedReading = { ...WAITING_READING, quotes: ['A lost line.', 'had gone.'] };
 
-  it('counts the lines that an edit flags, and leads to them', async () => {
+  async function flagTwoLines() {
     await renderLibrary(createHarbourLibrary(WAITING_READING, LEAVING_READING), '/texts/harbour');
-
     await saveBody(HARBOUR_BODY.replace('circled', 'screamed'));
+  }
+
+  it('counts the lines that an edit flags', async () => {
+    await flagTwoLines();
+
     expect(screen.getByRole('alert', { name: '2 evidence lines not found' })).toBeOnTheScreen();
+  });
+
+  it('lists the flagged lines on Review', async () => {
+    await flagTwoLines();
+
     await pressButton('Review');
 
     expect(getTexts(/overhead\.$/)).toEqual(['Gulls circled overhead.', 'circled overhead.']);

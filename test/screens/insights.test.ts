@@ -97,11 +97,21 @@ describe('Echoes', () => {
     ]);
   });
 
-  it('hides function words on request, says how many, and keeps the count', async () => {
+  it('hides function words on request', async () => {
     await pressSwitch('Hide 2 function words');
 
     expect(getLabels(/×/)).toEqual(['boats ×4']);
+  });
+
+  it('says how many function words it hides', async () => {
+    await pressSwitch('Hide 2 function words');
+
     expect(screen.getByRole('switch', { name: '2 function words hidden' })).toBeChecked();
+  });
+
+  it('keeps the count while function words are hidden', async () => {
+    await pressSwitch('Hide 2 function words');
+
     expect(screen.getByText(/^3 words, /)).toBeOnTheScreen();
   });
 });

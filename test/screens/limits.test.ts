@@ -82,6 +82,16 @@ describe('Field limits', () => {
     expect(screen.getByText('Search limit reached (200 characters)')).toBeOnTheScreen();
     expect(getField('Search')).toHaveDisplayValue('');
   });
+
+  it('drops the refusal when the search is cleared', async () => {
+    await renderLibrary(createHarbourLibrary());
+    await fillFields({ Search: 'harbour' });
+    await fillFields({ Search: createValue(201) });
+
+    await pressButton('Clear');
+
+    expect(screen.queryByText('Search limit reached (200 characters)')).toBeNull();
+  });
 });
 
 describe('Confidence', () => {
@@ -103,12 +113,20 @@ describe('Confidence', () => {
     expect(getField('Confidence percent')).toHaveDisplayValue('50');
   });
 
+  it('keeps the refusal when a digit is typed after a decimal point', async () => {
+    await fillFields({ 'Confidence percent': '7' });
+
+    await typeText('Confidence percent', '.5');
+
+    expect(screen.getByText('Enter a whole number from 0 to 100')).toBeOnTheScreen();
+  });
+
   it('refuses to save an empty field', async () => {
     await fillFields({ ...READING_FIELDS, 'Confidence percent': '' });
 
     await pressButton('Save');
 
-    expect(screen.getByText('Enter a number from 0 to 100')).toBeOnTheScreen();
+    expect(screen.getByText('Enter a whole number from 0 to 100')).toBeOnTheScreen();
   });
 
   it('shows the slider value in the field', () => {

@@ -157,6 +157,15 @@ describe('Join lines', () => {
     expect(getField('Passage text').props.value).toBe(`${JOINED_PROSE}\n\n${STANZA}`);
   });
 
+  it('refuses a join whose added blank lines would pass the limit', async () => {
+    const paragraphs = `${WRAPPED_PROSE.replaceAll('\n\n', '\n')}\n`;
+    await pasteBody(paragraphs.repeat(1_000).slice(0, 200_000));
+
+    await pressButton('Join lines');
+
+    expect(screen.getByText('Text limit reached (200,000 characters)')).toBeOnTheScreen();
+  });
+
   it('restores the body on Undo', async () => {
     await pasteBody(WRAPPED_PROSE);
 

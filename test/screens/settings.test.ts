@@ -96,14 +96,22 @@ describe('Settings', () => {
     expect(getStoredContent(storage)).not.toMatch(/Waiting|Leaving|expects no one|emptying/);
   });
 
-  it('leaves no content under any key or route after Clear library', async () => {
+  it('leaves no content under any key after Clear library', async () => {
     const storage = await renderHarbour();
+    await pressButtons(/^The Harbour/, 'Back');
+
+    await clearInSettings('Clear library');
+
+    expect(getStoredContent(storage)).not.toMatch(/harbour|Marsh|lamp|Waiting|Leaving/i);
+  });
+
+  it('shows no cached text at its route after Clear library', async () => {
+    await renderHarbour();
     await pressButtons(/^The Harbour/, 'Back');
 
     await clearInSettings('Clear library');
     await openRoute('/texts/harbour');
 
-    expect(getStoredContent(storage)).not.toMatch(/harbour|Marsh|lamp|Waiting|Leaving/i);
     expect(getHeading("This text isn't here")).toBeOnTheScreen();
   });
 });

@@ -68,7 +68,7 @@ export function createMemoryStorage(
   }
 
   function writeItem(key: string, value: string): void {
-    if (!disk.hasRoomFor(value)) {
+    if (!disk.hasCapacityFor(value)) {
       disk.applyFailedWrite(key, value);
       throw new Error(`storage is full; value for key "${key}" does not fit`);
     }

@@ -41,7 +41,7 @@ export class PhoneDisk {
   }
 
   /** The old value is freed only after the write, so both need room at once. */
-  hasRoomFor(value: string): boolean {
+  hasCapacityFor(value: string): boolean {
     return (
       this.capacityBytes === Infinity ||
       this.getUsedBytes() + countBytes(value) <= this.capacityBytes

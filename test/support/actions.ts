@@ -80,6 +80,8 @@ export async function performAccessibilityAction(element: ReactTestInstance, lab
 
 /** Scrolls the list that holds `element` until the row at `rowIndex` is at its top. */
 export async function scrollToRow(element: ReactTestInstance, rowIndex: number): Promise<void> {
+  // A drag ends a jump that is still settling.
+  fireEvent(element, 'scrollBeginDrag', { nativeEvent: { contentOffset: { x: 0, y: 0 } } });
   act(() => getScrollView(element).scrollTo({ y: rowIndex * ROW_LAYOUT.height }));
   await waitUntilIdle();
 }

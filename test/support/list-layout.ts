@@ -1,6 +1,7 @@
 import { ScrollView, StyleSheet, type ViewStyle } from 'react-native';
 import type { ReactTestInstance } from 'react-test-renderer';
 
+/** @public native-modules.ts loads this through `jest.requireActual`, which knip cannot follow. */
 export const VIEWPORT_LAYOUT = { x: 0, y: 0, width: 390, height: 600 };
 export const ROW_LAYOUT = { x: 0, y: 0, width: 390, height: 100 };
 

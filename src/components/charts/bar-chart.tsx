@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { chartSize, color, type ColorName } from '@/constants/theme';
+import { chartSize, color, proportion, type ColorName } from '@/constants/theme';
 import { useMeasuredWidth } from '@/hooks/use-measured-width';
 
 interface BarChartProps {
@@ -11,20 +11,17 @@ interface BarChartProps {
   tone: ColorName;
 }
 
-/** The share of each bar's slot that the bar fills. */
-const BAR_FILL = 0.6;
-
 /** Draws all bars as two paths, one a color. Its container gives the text equivalent. */
 export function BarChart({ bars, tone }: BarChartProps) {
   const { width, onLayout } = useMeasuredWidth();
   const { barChartHeight, minBarHeight, maxBarWidth } = chartSize;
-  const slotWidth = Math.min(width / Math.max(bars.length, 1), maxBarWidth / BAR_FILL);
+  const slotWidth = Math.min(width / Math.max(bars.length, 1), maxBarWidth / proportion.barFill);
 
   function buildPath(isFlagged: boolean): string {
     return bars
       .map((bar, index) => {
         const height = Math.max(bar.height * barChartHeight, minBarHeight);
-        const x = (index + BAR_FILL / 2) * slotWidth;
+        const x = (index + proportion.barFill / 2) * slotWidth;
         return bar.isFlagged === isFlagged ? `M${x.toFixed(1)} ${barChartHeight}v${-height}` : '';
       })
       .join('');
@@ -32,7 +29,7 @@ export function BarChart({ bars, tone }: BarChartProps) {
 
   return (
     <View aria-hidden onLayout={onLayout}>
-      <Svg width="100%" height={barChartHeight} strokeWidth={slotWidth * BAR_FILL}>
+      <Svg width="100%" height={barChartHeight} strokeWidth={slotWidth * proportion.barFill}>
         <Path d={buildPath(false)} stroke={color.surfaceSelected} />
         <Path d={buildPath(true)} stroke={color[tone]} />
       </Svg>

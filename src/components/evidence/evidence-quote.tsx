@@ -26,7 +26,7 @@ export function EvidenceQuote({ reading, line, passage }: EvidenceQuoteProps) {
   const pickEvidence = useEvidencePicker(reading.textId);
   const { quote, location } = describeEvidence(line, passage);
 
-  function chooseAgain() {
+  function pickReplacement() {
     pickEvidence({
       evidence: reading.evidence,
       replacedLine: line,
@@ -40,7 +40,7 @@ export function EvidenceQuote({ reading, line, passage }: EvidenceQuoteProps) {
         <AppText variant="quote" tone="textMuted">
           {quote}
         </AppText>
-        <FlaggedLabel onChooseAgain={chooseAgain} />
+        <FlaggedLabel onChooseAgain={pickReplacement} />
       </View>
     );
   }

@@ -1,7 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { maxFontScale, space } from '@/constants/theme';
+import { maxFontScale, relativeWidth, space } from '@/constants/theme';
 
 import { navigateBack } from '../navigation/routes';
 import { AppText } from '../ui/app-text';
@@ -39,8 +39,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.margin,
     paddingVertical: space.sm,
   },
-  leading: { flexGrow: 1, minWidth: '24%', alignItems: 'flex-start' },
-  trailing: { flexGrow: 1, minWidth: '24%', alignItems: 'flex-end' },
+  leading: { flexGrow: 1, minWidth: relativeWidth.headerSide, alignItems: 'flex-start' },
+  trailing: { flexGrow: 1, minWidth: relativeWidth.headerSide, alignItems: 'flex-end' },
   title: { flexShrink: 1, textAlign: 'center' },
   cancel: { justifyContent: 'center' },
 });

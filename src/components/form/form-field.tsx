@@ -1,8 +1,8 @@
-import { useId, useState, type PropsWithChildren } from 'react';
+import { useId, type PropsWithChildren } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { color, space } from '@/constants/theme';
-import { formatLimitMessage } from '@/lib/format/format-count';
+import { useLengthLimit, type LengthLimit } from '@/hooks/use-length-limit';
 
 import { ErrorMessage } from '../ui/error-message';
 import { Input, type InputProps } from '../ui/input';
@@ -15,8 +15,7 @@ interface FormFieldProps extends Omit<InputProps, 'maxLength' | 'onFocus' | 'onB
   label: string;
   value: string;
   onChangeText: (value: string) => void;
-  /** A longer value is refused with a message; the native `maxLength` would cut it silently. */
-  limit?: { name: string; maxLength: number; isTrimmed?: boolean };
+  limit?: LengthLimit;
   error?: string | null;
   isFramed?: boolean;
   /** Makes the input take all the height that its parent offers. */
@@ -41,21 +40,8 @@ export function FormField({
   const generatedId = useId();
   const fieldId = id ?? generatedId;
   const { focusedFieldId, setFocusedFieldId } = useKeyboardToolbar();
-  // The refusal holds until the value changes, whether by typing or from outside.
-  const [valueAtRefusal, setValueAtRefusal] = useState<string | null>(null);
-  const isRefused = limit && valueAtRefusal === rest.value;
-  const message = isRefused ? formatLimitMessage(limit.name, limit.maxLength) : error;
-
-  function handleChangeText(value: string) {
-    const { length } = limit?.isTrimmed ? value.trim() : value;
-    // Shortening is always allowed, so that a value already over its limit can be repaired.
-    if (limit && value.length > rest.value.length && length > limit.maxLength) {
-      setValueAtRefusal(rest.value);
-    } else {
-      setValueAtRefusal(null);
-      onChangeText(value);
-    }
-  }
+  const { limitMessage, handleChangeText } = useLengthLimit(rest.value, limit, onChangeText);
+  const message = limitMessage ?? error;
 
   return (
     <View style={isFlexible && styles.flexible}>

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MESSAGE } from '@/constants/messages';
-import { size, space } from '@/constants/theme';
+import { relativeWidth, size, space } from '@/constants/theme';
 import { getEchoSpans } from '@/lib/analysis/occurrences';
 import { formatCount, formatNumber } from '@/lib/format/format-count';
 
@@ -77,5 +77,5 @@ const styles = StyleSheet.create({
   filter: { alignSelf: 'flex-start', marginBottom: space.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm, minHeight: size.button },
   word: { flex: 1 },
-  plot: { width: '44%' },
+  plot: { width: relativeWidth.echoPlot },
 });

@@ -2,7 +2,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { size, space } from '@/constants/theme';
 import { getEchoSpans } from '@/lib/analysis/occurrences';
-import { isSilence, isTension } from '@/lib/analysis/thresholds';
+import {
+  isSilence,
+  isTension,
+  SILENCE_THRESHOLD,
+  TENSION_THRESHOLD,
+} from '@/lib/analysis/thresholds';
 import { buildLengthBars } from '@/lib/charts/length-bars';
 import { formatCount } from '@/lib/format/format-count';
 
@@ -42,7 +47,7 @@ function TensionsCard({ text, analysis: { sentences, tensions } }: AnalyzedText)
   return (
     <InsightCard
       title="Tensions"
-      rule="Sentences of more than 25 words"
+      rule={`Sentences of more than ${TENSION_THRESHOLD} words`}
       count={tensions.length}
       tone="tension"
       chartSummary={`Chart of the lengths of ${formatCount(lengths.length, 'sentence')}`}
@@ -91,7 +96,7 @@ function SilencesCard({ text, analysis: { paragraphs, silences } }: AnalyzedText
   return (
     <InsightCard
       title="Silences"
-      rule="Paragraphs of fewer than 15 words"
+      rule={`Paragraphs of fewer than ${SILENCE_THRESHOLD} words`}
       count={silences.length}
       tone="silence"
       chartSummary={`Chart of the lengths of ${formatCount(lengths.length, 'paragraph')}`}

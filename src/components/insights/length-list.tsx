@@ -1,5 +1,6 @@
 import { MESSAGE } from '@/constants/messages';
 import { space } from '@/constants/theme';
+import { SILENCE_THRESHOLD, TENSION_THRESHOLD } from '@/lib/analysis/thresholds';
 import { formatCount } from '@/lib/format/format-count';
 import type { Span } from '@/lib/text/span';
 
@@ -9,8 +10,18 @@ import type { AnalyzedText } from './analysis-loader';
 import { SpanCard } from './span-card';
 
 const LISTS = {
-  tensions: { title: 'Tensions', noun: 'sentence', rule: 'more than 25 words', tone: 'tension' },
-  silences: { title: 'Silences', noun: 'paragraph', rule: 'fewer than 15 words', tone: 'silence' },
+  tensions: {
+    title: 'Tensions',
+    noun: 'sentence',
+    rule: `more than ${TENSION_THRESHOLD} words`,
+    tone: 'tension',
+  },
+  silences: {
+    title: 'Silences',
+    noun: 'paragraph',
+    rule: `fewer than ${SILENCE_THRESHOLD} words`,
+    tone: 'silence',
+  },
 } as const;
 
 /** The Insight List of Tensions or of Silences. */

@@ -45,7 +45,7 @@ export function OnboardingPages({ error, onStart }: OnboardingPagesProps) {
   const { title, description, Illustration } = PAGES[pageIndex]!;
   useAnnouncement(title);
 
-  function turnPage(step: 1 | -1) {
+  function changePage(step: 1 | -1) {
     if (PAGES[pageIndex + step]) {
       setPage({ pageIndex: pageIndex + step, direction: step });
     }
@@ -55,7 +55,7 @@ export function OnboardingPages({ error, onStart }: OnboardingPagesProps) {
     return Gesture.Fling()
       .direction(flingDirection)
       .runOnJS(true)
-      .onStart(() => turnPage(step));
+      .onStart(() => changePage(step));
   }
 
   return (
@@ -91,7 +91,7 @@ export function OnboardingPages({ error, onStart }: OnboardingPagesProps) {
         {pageIndex === PAGES.length - 1 ? (
           <Button label="Start" onPress={onStart} />
         ) : (
-          <Button label="Next" onPress={() => turnPage(1)} />
+          <Button label="Next" onPress={() => changePage(1)} />
         )}
       </View>
     </>

@@ -1,6 +1,6 @@
 import { formatCount } from '@/lib/format/format-count';
 import type { TextSummary } from '@/lib/records';
-import { useReadings } from '@/store/selectors';
+import { useHasUnreadableReadings, useReadings } from '@/store/selectors';
 import { useStore } from '@/store/store-provider';
 
 import { DeletePrompt } from '../overlay/delete-prompt';
@@ -14,7 +14,10 @@ interface DeleteTextPromptProps {
 export function DeleteTextPrompt({ text, onDeleted, onCancel }: DeleteTextPromptProps) {
   const store = useStore();
   const readingCount = useReadings(text.id).length;
-  const readings = readingCount > 0 ? ` and its ${formatCount(readingCount, 'Reading')}` : '';
+  const isUnreadable = useHasUnreadableReadings(text.id);
+  const countedReadings =
+    readingCount > 0 ? ` and its ${formatCount(readingCount, 'Reading')}` : '';
+  const readings = isUnreadable ? ' and its Readings' : countedReadings;
 
   return (
     <DeletePrompt

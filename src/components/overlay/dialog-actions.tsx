@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { space } from '@/constants/theme';
+import { relativeWidth, space } from '@/constants/theme';
 
 import { Button } from '../ui/button';
 
@@ -36,5 +36,10 @@ export function DialogActions({
 
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, marginTop: space.xs },
-  button: { flexGrow: 1, minWidth: '40%', maxWidth: '100%', paddingHorizontal: space.md },
+  button: {
+    flexGrow: 1,
+    minWidth: relativeWidth.pairedButton,
+    maxWidth: '100%',
+    paddingHorizontal: space.md,
+  },
 });

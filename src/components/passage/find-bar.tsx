@@ -1,3 +1,4 @@
+import { useEffect, useEffectEvent } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -22,6 +23,10 @@ export function FindBar({ find, onDone }: { find: PassageFind; onDone: () => voi
     : 'No matches';
   const status = query.trim() === '' ? null : position;
   useAnnouncement(status);
+
+  // A query from an earlier Find continues from where the reader is now.
+  const resumeQuery = useEffectEvent(() => query !== '' && setQuery(query));
+  useEffect(() => void resumeQuery(), []);
 
   return (
     <KeyboardStickyView offset={{ opened: insets.bottom }} style={styles.dock}>

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
-import { color, passageScale, space, typography } from '@/constants/theme';
+import { color, passageScale, relativeWidth, space, typography } from '@/constants/theme';
 import { findWords } from '@/lib/analysis/words';
 import type { PassageRow } from '@/lib/passage/build-passage';
 import { splitIntoSegments, type Mark, type Segment } from '@/lib/passage/segments';
@@ -97,7 +97,7 @@ function getGapScale({ isParagraphEnd, isLineEnd, isVerse, lineNumber }: Passage
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start', marginLeft: -space.md },
-  indent: { maxWidth: '25%' },
+  indent: { maxWidth: relativeWidth.maxIndent },
   content: { flex: 1 },
   text: { ...typography.passage, color: color.textPassage },
 });

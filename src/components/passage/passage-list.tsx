@@ -2,8 +2,8 @@ import { useEffect, useImperativeHandle, useMemo, useRef, useState, type Ref } f
 import type { NativeScrollEvent } from 'react-native';
 
 import type { ListPosition } from '@/hooks/use-list-jump';
+import { getCitedParagraphs } from '@/lib/evidence/citations';
 import type { Passage } from '@/lib/passage/build-passage';
-import { locateSpan } from '@/lib/passage/locate-span';
 import { getBodyOffset, getRowPosition } from '@/lib/passage/row-position';
 import { doSpansOverlap, type Span } from '@/lib/text/span';
 import { useAppStateField } from '@/store/selectors';
@@ -125,15 +125,4 @@ export function PassageList({
       />
     </>
   );
-}
-
-function getCitedParagraphs(passage: Passage, spans: readonly Span[]): Set<number> {
-  const paragraphIndexes = new Set<number>();
-  for (const span of spans) {
-    const { firstParagraphIndex, lastParagraphIndex } = locateSpan(passage, span);
-    for (let index = firstParagraphIndex; index <= lastParagraphIndex; index++) {
-      paragraphIndexes.add(index);
-    }
-  }
-  return paragraphIndexes;
 }

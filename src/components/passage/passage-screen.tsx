@@ -5,11 +5,11 @@ import { space } from '@/constants/theme';
 import type { Span } from '@/lib/text/span';
 
 import { ActionBar } from '../bar/action-bar';
-import { BarButton } from '../bar/bar-button';
 import type { LoadedText } from '../navigation/text-loader';
 import { AppText } from '../ui/app-text';
 import { Screen } from '../ui/screen';
 import { PassageReader } from './passage-reader';
+import { PassageToolButtons, type PassageTool } from './passage-tool-buttons';
 import { TypeSizeSheet } from './type-size-sheet';
 
 interface PassageScreenProps extends LoadedText {
@@ -19,8 +19,9 @@ interface PassageScreenProps extends LoadedText {
 
 /** "Show in passage". It leaves the position where the reader stopped reading unchanged. */
 export function PassageScreen({ text, passage, target, isTargetSelected }: PassageScreenProps) {
-  const [isFindOpen, setIsFindOpen] = useState(false);
-  const [isSizeOpen, setIsSizeOpen] = useState(false);
+  const [tool, setTool] = useState<PassageTool | null>(null);
+  // The target's offsets mean nothing after an edit from a screen above this one.
+  const [targetRevision] = useState(text.bodyRevision);
 
   return (
     <Screen>
@@ -31,23 +32,17 @@ export function PassageScreen({ text, passage, target, isTargetSelected }: Passa
         key={text.bodyRevision}
         textId={text.id}
         passage={passage}
-        target={target}
+        target={text.bodyRevision === targetRevision ? target : null}
         isTargetSelected={isTargetSelected}
-        isFindOpen={isFindOpen}
-        onFindClose={() => setIsFindOpen(false)}
+        isFindOpen={tool === 'find'}
+        onFindClose={() => setTool(null)}
         bottomBar={
           <ActionBar>
-            <BarButton icon="search" label="Find" onPress={() => setIsFindOpen(true)} />
-            <BarButton
-              icon="type"
-              label="Type size"
-              caption="Size"
-              onPress={() => setIsSizeOpen(true)}
-            />
+            <PassageToolButtons onOpenTool={setTool} />
           </ActionBar>
         }
       />
-      {isSizeOpen && <TypeSizeSheet onClose={() => setIsSizeOpen(false)} />}
+      {tool === 'typeSize' && <TypeSizeSheet onClose={() => setTool(null)} />}
     </Screen>
   );
 }

@@ -4,6 +4,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { color, corners, size, space } from '@/constants/theme';
 import { useMeasuredWidth } from '@/hooks/use-measured-width';
+import { clampValue } from '@/lib/clamp-value';
 import { formatNumber } from '@/lib/format/format-count';
 import { formatParagraphNumber } from '@/lib/format/format-location';
 import type { Passage } from '@/lib/passage/build-passage';
@@ -34,7 +35,7 @@ export function ProgressLine({ passage, progress, onSeek }: ProgressLineProps) {
   const label = `${formatParagraphNumber(paragraphIndex)} of ${formatNumber(passage.paragraphs.length)}`;
 
   function seekTo(targetProgress: number): number {
-    const clampedProgress = Math.min(Math.max(targetProgress, 0), 1);
+    const clampedProgress = clampValue(targetProgress, 0, 1);
     const { index: rowIndex } = getRowPosition(passage.rows, clampedProgress * passage.body.length);
     onSeek(passage.rows[rowIndex]!.start);
     return clampedProgress;

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { MAX_LENGTH } from '@/constants/limits';
-import { corners, space } from '@/constants/theme';
+import { corners, relativeWidth, space } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { countWords } from '@/lib/analysis/count-words';
 import { formatCount, formatNumber } from '@/lib/format/format-count';
@@ -123,5 +123,10 @@ const styles = StyleSheet.create({
   clear: { justifyContent: 'flex-end' },
   error: { paddingHorizontal: space.xs, paddingBottom: space.md },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  button: { flexGrow: 1, minWidth: '40%', maxWidth: '100%', paddingHorizontal: space.sm },
+  button: {
+    flexGrow: 1,
+    minWidth: relativeWidth.pairedButton,
+    maxWidth: '100%',
+    paddingHorizontal: space.sm,
+  },
 });

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { CONFIDENCE } from '@/constants/limits';
+import { MESSAGE } from '@/constants/messages';
 import { color, size, space } from '@/constants/theme';
 import { parseConfidence } from '@/lib/validation/confidence';
 
@@ -17,23 +18,23 @@ interface ConfidenceFieldProps {
   onChange: (confidence: number | null) => void;
 }
 
-const REFUSAL_MESSAGE = `Enter a whole number from ${CONFIDENCE.min} to ${CONFIDENCE.max}`;
-
 export function ConfidenceField({ confidence, error, onChange }: ConfidenceFieldProps) {
   const { fontScale } = useWindowDimensions();
   const [isRefused, setIsRefused] = useState(false);
+  const value = confidence === null ? '' : String(confidence);
 
-  function setConfidence(value: number | null) {
+  function handleSlide(sliderValue: number) {
     setIsRefused(false);
-    onChange(value);
+    onChange(sliderValue);
   }
 
   function handleChangeText(input: string) {
     const result = parseConfidence(input);
+    // A digit typed after a refused character keeps the message: "7.5" must not pass as 75.
+    const isContinuation = isRefused && value !== '' && input.startsWith(value);
+    setIsRefused(!result.isAccepted || isContinuation);
     if (result.isAccepted) {
-      setConfidence(result.confidence);
-    } else {
-      setIsRefused(true);
+      onChange(result.confidence);
     }
   }
 
@@ -51,7 +52,7 @@ export function ConfidenceField({ confidence, error, onChange }: ConfidenceField
           maximumTrackTintColor={color.borderStrong}
           thumbTintColor={color.highlightText}
           value={confidence ?? CONFIDENCE.min}
-          onValueChange={setConfidence}
+          onValueChange={handleSlide}
           style={styles.slider}
         />
         <FormField
@@ -60,7 +61,7 @@ export function ConfidenceField({ confidence, error, onChange }: ConfidenceField
           label="Confidence percent"
           variant="button"
           inputMode="numeric"
-          value={confidence === null ? '' : String(confidence)}
+          value={value}
           onChangeText={handleChangeText}
           frameStyle={[styles.numberFrame, { width: size.numberField * fontScale }]}
           style={styles.number}
@@ -70,7 +71,7 @@ export function ConfidenceField({ confidence, error, onChange }: ConfidenceField
           </AppText>
         </FormField>
       </View>
-      <ErrorMessage message={isRefused ? REFUSAL_MESSAGE : error} />
+      <ErrorMessage message={isRefused ? MESSAGE.invalidConfidence : error} />
     </>
   );
 }

@@ -72,7 +72,7 @@ export function EvidenceList({
     form.setFields({ evidence: form.getFields().evidence.filter(({ id }) => id !== lineId) });
   }
 
-  function chooseAgain(replacedLine: EvidenceInput) {
+  function pickReplacement(replacedLine: EvidenceInput) {
     const lines = form.getFields().evidence;
     pickEvidence({
       evidence: lines,
@@ -113,7 +113,7 @@ export function EvidenceList({
           onDrag={drag}
           onMove={(step) => moveLine(getIndex() ?? 0, (getIndex() ?? 0) + step)}
           onRemove={() => removeLine(item.id)}
-          onChooseAgain={() => chooseAgain(item)}
+          onChooseAgain={() => pickReplacement(item)}
         />
       )}
     />
@@ -122,6 +122,6 @@ export function EvidenceList({
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
-  // iOS measures the keyboard's inset before the footer gives way to the accessory view.
+  // iOS measures the keyboard's inset before the accessory view replaces the footer.
   content: { paddingHorizontal: space.margin, paddingBottom: space.lg + size.control },
 });

@@ -11,7 +11,7 @@ import { useStore } from '@/store/store-provider';
 
 import { ActionBar } from '../bar/action-bar';
 import type { LoadedText } from '../navigation/text-loader';
-import { UnreadableReadings } from '../readings/text-readings';
+import { UnreadableReadings } from '../readings/unreadable-readings';
 import { Screen } from '../ui/screen';
 import { ReadingEditor } from './reading-editor';
 

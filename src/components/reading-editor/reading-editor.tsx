@@ -3,6 +3,7 @@ import { useRef, useState } from 'react';
 import { Platform } from 'react-native';
 
 import { useEditorSession } from '@/hooks/use-editor-session';
+import { useInitialDraft } from '@/hooks/use-initial-draft';
 import { recheckEvidence } from '@/lib/evidence/recheck-evidence';
 import { createFormState } from '@/lib/form/form-state';
 import { areReadingFieldsEqual, resolvePendingQuote } from '@/lib/form/reading-form';
@@ -16,7 +17,8 @@ import type { LoadedText } from '../navigation/text-loader';
 import { useToast } from '../ui/toast';
 import { EvidenceInputs } from './evidence-inputs';
 import { EvidenceList, type EvidenceListHandle } from './evidence-list';
-import { HypothesisCounter, ReadingFieldInputs } from './reading-field-inputs';
+import { HypothesisCounter } from './hypothesis-counter';
+import { ReadingFieldInputs } from './reading-field-inputs';
 
 interface ReadingEditorProps extends LoadedText {
   readingId: string;
@@ -36,12 +38,7 @@ export function ReadingEditor({
   const showToast = useToast();
   const listRef = useRef<EvidenceListHandle>(null);
   const [baseFields] = useState(initialFields);
-  const [draft] = useState(() =>
-    store
-      .getDrafts()
-      .filter((candidate) => candidate.kind === 'reading')
-      .find(({ id }) => id === readingId),
-  );
+  const draft = useInitialDraft('reading', readingId);
   const [form] = useState(() =>
     createFormState<ReadingDraftFields>(
       // The text may have been edited since the draft was written.

@@ -9,7 +9,6 @@ import { validateReadingFields } from '@/lib/validation/reading-fields';
 
 import { FormField } from '../form/form-field';
 import { TitleField } from '../form/title-field';
-import { AppText } from '../ui/app-text';
 import { SectionLabel } from '../ui/section-label';
 import { ConfidenceField } from './confidence-field';
 
@@ -54,19 +53,6 @@ export function ReadingFieldInputs({ form, hasSubmitted }: ReadingFieldInputsPro
         Evidence · {formatNumber(fields.evidence.length)}
       </SectionLabel>
     </View>
-  );
-}
-
-export function HypothesisCounter({ form }: { form: ReadingForm }) {
-  const length = useFormValue(form, ({ hypothesis }) => hypothesis.length);
-  return (
-    <AppText
-      accessibilityLabel={`The hypothesis has ${length} of ${MAX_LENGTH.hypothesis} characters`}
-      variant="caption"
-      tone="textMuted"
-    >
-      Hypothesis {formatNumber(length)} / {formatNumber(MAX_LENGTH.hypothesis)}
-    </AppText>
   );
 }
 

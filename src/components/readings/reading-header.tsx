@@ -1,3 +1,4 @@
+import { useNavigation } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
 import { space } from '@/constants/theme';
@@ -5,7 +6,7 @@ import { formatNumber } from '@/lib/format/format-count';
 import type { Reading } from '@/lib/records';
 import { useText } from '@/store/selectors';
 
-import { openText } from '../navigation/routes';
+import { openText, returnToText } from '../navigation/routes';
 import { AppText } from '../ui/app-text';
 import { ConfidenceRing } from '../ui/confidence-ring';
 import { Icon } from '../ui/icon';
@@ -18,14 +19,19 @@ const LONG_TITLE_LENGTH = 48;
 /** Everything in Reading Detail above the evidence lines. */
 export function ReadingHeader({ reading }: { reading: Reading }) {
   const textTitle = useText(reading.textId)?.title;
+  const navigation = useNavigation();
+
+  // A second Text Detail could edit the text under the Insight lists of the first.
+  function showText() {
+    const isInStack = navigation
+      .getState()
+      ?.routes.some(({ name }) => name === 'texts/[textId]/index');
+    return isInStack ? returnToText(reading.textId) : openText(reading.textId);
+  }
 
   return (
     <>
-      <Touchable
-        aria-label={`Open ${textTitle}`}
-        onPress={() => openText(reading.textId)}
-        style={styles.textLink}
-      >
+      <Touchable aria-label={`Open ${textTitle}`} onPress={showText} style={styles.textLink}>
         <AppText variant="overline" tone="accent" numberOfLines={1} style={styles.textTitle}>
           {textTitle}
         </AppText>

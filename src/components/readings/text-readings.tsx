@@ -10,6 +10,7 @@ import { SectionLabel } from '../ui/section-label';
 import { StatusMessage } from '../ui/status-message';
 import { VirtualList, type ListScrollProps } from '../ui/virtual-list';
 import { ReadingCard } from './reading-card';
+import { UnreadableReadings } from './unreadable-readings';
 
 /** The Readings segment of Text Detail. */
 export function TextReadings({ textId, ...scrollProps }: { textId: string } & ListScrollProps) {
@@ -46,16 +47,6 @@ export function TextReadings({ textId, ...scrollProps }: { textId: string } & Li
       }
       renderItem={({ item }) => <ReadingCard reading={item} />}
       {...scrollProps}
-    />
-  );
-}
-
-export function UnreadableReadings() {
-  return (
-    <StatusMessage
-      isError
-      title="This text's Readings could not be opened"
-      description="They have not been changed. Reopen Pilcrow to try again; until then this text takes no new Reading."
     />
   );
 }

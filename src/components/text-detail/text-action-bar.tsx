@@ -5,16 +5,16 @@ import type { TextSummary } from '@/lib/records';
 import { ActionBar } from '../bar/action-bar';
 import { BarButton } from '../bar/bar-button';
 import { openNewReading, openTextEditor } from '../navigation/routes';
+import { PassageToolButtons, type PassageTool } from '../passage/passage-tool-buttons';
 import { MoreMenu } from './more-menu';
 
 interface TextActionBarProps {
   text: TextSummary;
   hasBody: boolean;
-  onFind: () => void;
-  onTypeSize: () => void;
+  onOpenTool: (tool: PassageTool) => void;
 }
 
-export function TextActionBar({ text, hasBody, onFind, onTypeSize }: TextActionBarProps) {
+export function TextActionBar({ text, hasBody, onOpenTool }: TextActionBarProps) {
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
   return (
@@ -28,14 +28,7 @@ export function TextActionBar({ text, hasBody, onFind, onTypeSize }: TextActionB
           onPress: () => openNewReading(text.id),
         }}
       >
-        <BarButton icon="search" label="Find" disabled={!hasBody} onPress={onFind} />
-        <BarButton
-          icon="type"
-          label="Type size"
-          caption="Size"
-          disabled={!hasBody}
-          onPress={onTypeSize}
-        />
+        <PassageToolButtons disabled={!hasBody} onOpenTool={onOpenTool} />
         <BarButton
           icon="edit-3"
           label="Edit"

@@ -11,6 +11,7 @@ import { AnalysisLoader } from '../insights/analysis-loader';
 import { InsightsOverview } from '../insights/insights-overview';
 import { BodyFallback } from '../navigation/body-fallback';
 import { PassageReader } from '../passage/passage-reader';
+import type { PassageTool } from '../passage/passage-tool-buttons';
 import { TypeSizeSheet } from '../passage/type-size-sheet';
 import { TextReadings } from '../readings/text-readings';
 import { NameList } from '../threads/name-list';
@@ -32,12 +33,12 @@ const ANALYSIS_PANES = {
 /** Only the visible pane is mounted; the others keep their position. */
 export function TextDetail({ text }: { text: TextSummary }) {
   const passageState = usePassage(text.id);
-  const readingPosition = useReadingPosition(text.id);
+  const readingPosition = useReadingPosition(text.id, passageState.passage?.body);
   const [segment, setSegment] = useState<(typeof SEGMENTS)[number]>('Passage');
   const [thread, setThread] = useState<Thread>('Character Web');
-  const [passageTool, setPassageTool] = useState<'find' | 'typeSize' | null>(null);
+  const [passageTool, setPassageTool] = useState<PassageTool | null>(null);
   const pane = segment === 'Threads' ? thread : segment;
-  const { isScrolled, trackScroll, scrollProps } = useSegmentScroll(pane);
+  const { isScrolled, trackScroll, scrollProps } = useSegmentScroll(`${text.bodyRevision}:${pane}`);
 
   function showSegment(nextSegment: typeof segment, tool: typeof passageTool = null) {
     setSegment(nextSegment);
@@ -48,8 +49,7 @@ export function TextDetail({ text }: { text: TextSummary }) {
     <TextActionBar
       text={text}
       hasBody={passageState.status !== 'unreadable'}
-      onFind={() => showSegment('Passage', 'find')}
-      onTypeSize={() => showSegment('Passage', 'typeSize')}
+      onOpenTool={(tool) => showSegment('Passage', tool)}
     />
   );
 
@@ -80,7 +80,7 @@ export function TextDetail({ text }: { text: TextSummary }) {
     }
     const AnalysisPane = ANALYSIS_PANES[pane];
     return (
-      <AnalysisLoader text={text} passage={passageState.passage}>
+      <AnalysisLoader key={text.bodyRevision} text={text} passage={passageState.passage}>
         {(analyzedText) => <AnalysisPane {...analyzedText} {...scrollProps} />}
       </AnalysisLoader>
     );
@@ -92,7 +92,7 @@ export function TextDetail({ text }: { text: TextSummary }) {
       <TextHeader text={text} isCollapsed={isScrolled || passageTool === 'find'} />
       <View style={styles.controls}>
         <SegmentedControl options={SEGMENTS} selected={segment} onSelect={showSegment} />
-        <FlaggedNotice textId={text.id} />
+        <FlaggedNotice key={text.bodyRevision} textId={text.id} />
       </View>
       {segment === 'Threads' && <ThreadSwitch selected={thread} onSelect={setThread} />}
       {renderPane()}

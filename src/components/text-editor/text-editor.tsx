@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/theme';
 import { useEditorSession } from '@/hooks/use-editor-session';
 import { useFormValue } from '@/hooks/use-form-value';
+import { useInitialDraft } from '@/hooks/use-initial-draft';
 import { areTextFieldsEqual, BLANK_TEXT_FIELDS, createTextForm } from '@/lib/form/text-form';
 import type { TextFields } from '@/lib/records';
 import { validateTextFields } from '@/lib/validation/text-fields';
@@ -25,12 +26,7 @@ interface TextEditorProps {
 export function TextEditor({ textId, savedFields }: TextEditorProps) {
   const store = useStore();
   const [baseFields] = useState(savedFields ?? BLANK_TEXT_FIELDS);
-  const [draft] = useState(() =>
-    store
-      .getDrafts()
-      .filter((candidate) => candidate.kind === 'text')
-      .find(({ id }) => id === textId),
-  );
+  const draft = useInitialDraft('text', textId);
   const [form] = useState(() => createTextForm(draft?.fields ?? baseFields));
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const isTitleMissing = useFormValue(form, ({ title }) => title.trim() === '');

@@ -1,8 +1,16 @@
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
 import { CONFIDENCE } from '@/constants/limits';
-import { color, fontFamily, ringSize, type ColorName } from '@/constants/theme';
+import {
+  color,
+  fontFamily,
+  maxFontScale,
+  proportion,
+  ringSize,
+  type ColorName,
+} from '@/constants/theme';
+import { clampValue } from '@/lib/clamp-value';
 
 interface ConfidenceRingProps {
   confidence: number;
@@ -10,14 +18,15 @@ interface ConfidenceRingProps {
   tone?: ColorName;
 }
 
-const PERCENT_SIGN_SCALE = 0.68;
-
 export function ConfidenceRing({
   confidence,
   size = 'medium',
   tone = 'accent',
 }: ConfidenceRingProps) {
-  const { diameter, stroke, fontSize } = ringSize[size];
+  const scale = clampValue(useWindowDimensions().fontScale, 1, maxFontScale.title);
+  const { stroke } = ringSize[size];
+  const diameter = ringSize[size].diameter * scale;
+  const fontSize = ringSize[size].fontSize * scale;
   const center = diameter / 2;
   const radius = center - stroke / 2;
   const circumference = 2 * Math.PI * radius;
@@ -45,7 +54,7 @@ export function ConfidenceRing({
       </View>
       <Text allowFontScaling={false} style={[styles.value, { fontSize }]}>
         {confidence}
-        <Text style={[styles.percentSign, { fontSize: fontSize * PERCENT_SIGN_SCALE }]}>%</Text>
+        <Text style={[styles.percentSign, { fontSize: fontSize * proportion.percentSign }]}>%</Text>
       </Text>
     </View>
   );

@@ -1,6 +1,6 @@
 import { StyleSheet, Text, View } from 'react-native';
 
-import { color, fontFamily, markSize, shadow } from '@/constants/theme';
+import { color, fontFamily, markSize, proportion, shadow } from '@/constants/theme';
 
 import { GradientFill } from './gradient-fill';
 import { Icon, type IconName } from './icon';
@@ -14,16 +14,13 @@ interface EmblemProps {
   isBrand?: boolean;
 }
 
-/** Proportions of the app icon, relative to its side. */
-const PROPORTION = { radius: 0.29, glyph: 0.62, baselineShift: 0.2 };
-
 export function Emblem({ size = 'medium', icon, isBrand = false }: EmblemProps) {
   const side = markSize[size];
-  const tile = { width: side, height: side, borderRadius: side * PROPORTION.radius };
+  const tile = { width: side, height: side, borderRadius: side * proportion.markRadius };
   const glyph = {
     color: isBrand ? color.onAccent : color.accent,
-    fontSize: side * PROPORTION.glyph,
-    marginBottom: side * PROPORTION.baselineShift,
+    fontSize: side * proportion.markGlyph,
+    marginBottom: side * proportion.markBaselineShift,
   };
 
   return (

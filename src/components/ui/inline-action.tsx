@@ -11,7 +11,7 @@ interface InlineActionProps extends TouchableProps {
   icon?: IconName;
 }
 
-/** A quiet text action inside a card or panel. */
+/** A low-emphasis text action inside a card or panel. */
 export function InlineAction({ label, icon, style, ...rest }: InlineActionProps) {
   return (
     <Touchable aria-label={label} style={[styles.action, style]} {...rest}>

@@ -39,7 +39,5 @@ const styles = StyleSheet.create({
     minHeight: size.touchTarget,
     padding: 0,
     color: color.textPrimary,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
   },
 });

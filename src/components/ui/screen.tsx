@@ -6,7 +6,7 @@ import { color, space } from '@/constants/theme';
 
 import { GradientFill } from './gradient-fill';
 
-/** The ground of a screen, with its content below the status bar. */
+/** The background of a screen, with its content below the status bar. */
 export function Screen({ hasBackdrop, children }: PropsWithChildren<{ hasBackdrop?: boolean }>) {
   const insets = useSafeAreaInsets();
   return (

@@ -1,9 +1,9 @@
-import { useState, type PropsWithChildren } from 'react';
+import type { PropsWithChildren } from 'react';
 import { StyleSheet, View, type TextInputProps } from 'react-native';
 
 import { MAX_LENGTH } from '@/constants/limits';
 import { size, space } from '@/constants/theme';
-import { formatLimitMessage } from '@/lib/format/format-count';
+import { useLengthLimit } from '@/hooks/use-length-limit';
 
 import { ErrorMessage } from './error-message';
 import { Icon } from './icon';
@@ -12,9 +12,12 @@ import { surfaces } from './surfaces';
 
 interface SearchFieldProps extends TextInputProps {
   label: string;
+  value: string;
   hasIcon?: boolean;
   onChangeText: (query: string) => void;
 }
+
+const QUERY_LIMIT = { name: 'Search', maxLength: MAX_LENGTH.query };
 
 /** A query field. `children` appear at its end. */
 export function SearchField({
@@ -24,15 +27,7 @@ export function SearchField({
   children,
   ...rest
 }: PropsWithChildren<SearchFieldProps>) {
-  const [isRefused, setIsRefused] = useState(false);
-
-  function handleChangeText(query: string) {
-    const isTooLong = query.length > MAX_LENGTH.query;
-    setIsRefused(isTooLong);
-    if (!isTooLong) {
-      onChangeText(query);
-    }
-  }
+  const { limitMessage, handleChangeText } = useLengthLimit(rest.value, QUERY_LIMIT, onChangeText);
 
   return (
     <View style={styles.container}>
@@ -49,7 +44,7 @@ export function SearchField({
         />
         {children}
       </View>
-      <ErrorMessage message={isRefused ? formatLimitMessage('Search', MAX_LENGTH.query) : null} />
+      <ErrorMessage message={limitMessage} />
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import { createContext, use, useEffect, useState, type PropsWithChildren } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { duration, space } from '@/constants/theme';
+import { duration, relativeWidth, space } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useBarLayout } from '@/hooks/use-bar-layout';
 
@@ -59,7 +59,7 @@ const styles = StyleSheet.create({
   toast: {
     position: 'absolute',
     alignSelf: 'center',
-    maxWidth: '90%',
+    maxWidth: relativeWidth.toast,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,

@@ -74,7 +74,7 @@ export function VirtualList<Item>({
     const list = listRef.current;
     const index = list?.getFirstVisibleIndex() ?? 0;
     const layout = list?.getLayout(index);
-    if (isFocused && list && layout?.height) {
+    if (list && layout?.height) {
       const distance = nativeEvent.contentOffset.y - list.getFirstItemOffset() - layout.y;
       const position = { index, fraction: distance / layout.height };
       lastPositionRef.current = position;

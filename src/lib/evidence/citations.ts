@@ -1,3 +1,5 @@
+import type { Passage } from '../passage/build-passage';
+import { locateSpan } from '../passage/locate-span';
 import type { EvidenceInput, Reading } from '../records';
 import { doSpansOverlap, type Span } from '../text/span';
 import { getEvidenceSpan } from './evidence-line';
@@ -20,4 +22,16 @@ export function getAllEvidence(readings: readonly Reading[]) {
 
 export function countFlaggedLines(evidence: readonly EvidenceInput[]): number {
   return evidence.filter(({ found }) => !found).length;
+}
+
+/** Returns the index of every paragraph that one of `spans` touches. */
+export function getCitedParagraphs(passage: Passage, spans: readonly Span[]): Set<number> {
+  const paragraphIndexes = new Set<number>();
+  for (const span of spans) {
+    const { firstParagraphIndex, lastParagraphIndex } = locateSpan(passage, span);
+    for (let index = firstParagraphIndex; index <= lastParagraphIndex; index++) {
+      paragraphIndexes.add(index);
+    }
+  }
+  return paragraphIndexes;
 }

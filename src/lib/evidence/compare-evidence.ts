@@ -12,9 +12,6 @@ export interface ComparisonLine {
 }
 
 export interface ComparisonRow {
-  readonly key: string;
-  /** The union of the lines' spans; null for a flagged line. */
-  readonly span: Span | null;
   readonly lines: ComparisonLine[];
   readonly isShared: boolean;
 }
@@ -62,10 +59,7 @@ function getSides(citations: readonly Citation[]): ComparisonSide[] {
 }
 
 function createRow(citations: readonly Citation[]): ComparisonRow {
-  const { side, evidence, start } = citations[0]!;
   return {
-    key: `${side}:${evidence.id}`,
-    span: evidence.found ? { start, end: Math.max(...citations.map(({ end }) => end)) } : null,
     lines: Array.from(groupBy(citations, getQuoteKey).values(), (identical) => ({
       evidence: identical[0]!.evidence,
       sides: getSides(identical),
@@ -75,11 +69,16 @@ function createRow(citations: readonly Citation[]): ComparisonRow {
 }
 
 /**
- * Returns the evidence of two Readings in passage order, with flagged lines last. Spans of `a` and
- * `b` that overlap form one shared row; a flagged line is shared only if both have it unchanged.
+ * Returns the evidence of two Readings in passage order, with flagged lines last. Spans of the two
+ * that overlap form one shared row; a flagged line is shared only if both have it unchanged.
  */
-export function compareEvidence(a: readonly Evidence[], b: readonly Evidence[]): ComparisonRow[] {
-  const citations = [...createCitations(a, 'A'), ...createCitations(b, 'B')].sort(compareSpans);
+export function compareEvidence(
+  evidenceA: readonly Evidence[],
+  evidenceB: readonly Evidence[],
+): ComparisonRow[] {
+  const citations = [...createCitations(evidenceA, 'A'), ...createCitations(evidenceB, 'B')].sort(
+    compareSpans,
+  );
   const found = citations.filter(({ evidence }) => evidence.found);
   const flagged = citations.filter(({ evidence }) => !evidence.found);
   return [...groupOverlapping(found), ...groupBy(flagged, getQuoteKey).values()].map(createRow);

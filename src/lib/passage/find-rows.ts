@@ -1,8 +1,8 @@
-import { findSpanIndex } from '../text/span';
+import { findSpanIndex, type Span } from '../text/span';
 import type { PassageRow } from './build-passage';
 
 /** Returns the index of the row at or after `offset`, or of the last row. */
-export function findRowIndex(rows: readonly PassageRow[], offset: number): number {
+export function findRowIndex(rows: readonly Span[], offset: number): number {
   return Math.min(findSpanIndex(rows, offset), rows.length - 1);
 }
 

@@ -1,4 +1,6 @@
-import { findSpanIndex, type Span } from '../text/span';
+import { clampValue } from '../clamp-value';
+import type { Span } from '../text/span';
+import { findRowIndex } from './find-rows';
 
 interface RowPosition {
   index: number;
@@ -6,19 +8,15 @@ interface RowPosition {
   fraction: number;
 }
 
-function clampFraction(fraction: number): number {
-  return Math.min(Math.max(fraction, 0), 1);
-}
-
 /** Converts a body offset to a position in `rows`, which must not be empty. */
 export function getRowPosition(rows: readonly Span[], offset: number): RowPosition {
-  const index = Math.min(findSpanIndex(rows, offset), rows.length - 1);
+  const index = findRowIndex(rows, offset);
   const { start, end } = rows[index]!;
-  return { index, fraction: clampFraction((offset - start) / (end - start)) };
+  return { index, fraction: clampValue((offset - start) / (end - start), 0, 1) };
 }
 
 /** Converts a position in `rows` to a body offset, which does not depend on the type size. */
 export function getBodyOffset(rows: readonly Span[], { index, fraction }: RowPosition): number {
   const row = rows[index];
-  return row ? row.start + Math.floor((row.end - row.start) * clampFraction(fraction)) : 0;
+  return row ? row.start + Math.floor((row.end - row.start) * clampValue(fraction, 0, 1)) : 0;
 }

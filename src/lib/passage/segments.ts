@@ -1,3 +1,4 @@
+import { clampValue } from '../clamp-value';
 import { doSpansOverlap, findSpanIndex, type Span } from '../text/span';
 
 export interface Mark extends Span {
@@ -21,7 +22,7 @@ interface Cut {
 function collectCuts(range: Span, marks: readonly Mark[], words: readonly Span[]) {
   const cuts = new Map<number, Cut>();
   const addCut = (offset: number): Cut => {
-    const clampedOffset = Math.min(Math.max(offset, range.start), range.end);
+    const clampedOffset = clampValue(offset, range.start, range.end);
     const cut = cuts.get(clampedOffset) ?? { markDelta: 0, activeDelta: 0, isMarkStart: false };
     cuts.set(clampedOffset, cut);
     return cut;

@@ -13,8 +13,8 @@ const SAMPLE_POSITIONS = [0.5, 1, 0];
 const WIDTH = { min: 40, max: 140 } as const;
 /** The width is this percentile of the line lengths, so that a few long lines do not set it. */
 const WIDTH_PERCENTILE = 0.9;
-const MIN_FULL_LINE_SHARE = 0.6;
-const MIN_MID_PHRASE_SHARE = 0.35;
+const MIN_FULL_LINE_FRACTION = 0.6;
+const MIN_MID_PHRASE_FRACTION = 0.35;
 const MIN_MID_PHRASE_COUNT = 2;
 
 /** Prose wraps anywhere, while verse mostly breaks at punctuation or before a capital. */
@@ -32,8 +32,8 @@ export function measureWrapWidth(body: string, lines: readonly SourceLine[]): nu
   const fullLines = innerLines.filter((line) => isFullLine(line, width));
   const midPhraseCount = fullLines.filter((line) => endsMidPhrase(body, line)).length;
   const isWrapped =
-    fullLines.length >= innerLines.length * MIN_FULL_LINE_SHARE &&
-    midPhraseCount >= Math.max(fullLines.length * MIN_MID_PHRASE_SHARE, MIN_MID_PHRASE_COUNT);
+    fullLines.length >= innerLines.length * MIN_FULL_LINE_FRACTION &&
+    midPhraseCount >= Math.max(fullLines.length * MIN_MID_PHRASE_FRACTION, MIN_MID_PHRASE_COUNT);
   return isWrapped ? width : null;
 }
 

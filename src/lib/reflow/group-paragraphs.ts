@@ -10,11 +10,11 @@ interface LineGroup {
 
 /** Up to this many full lines may all begin with a capital by chance. */
 const MAX_CAPITALIZED_PROSE_LINES = 3;
-/** Fewer short lines than this, without capitals, are carelessly wrapped prose. */
+/** Fewer short lines than this, without capitals, are irregularly wrapped prose. */
 const MIN_LOWERCASE_VERSE_LINES = 3;
-/** Blank lines are page breaks if more than this share of the paragraph ends have none. */
-const MAX_UNMARKED_SHARE = 0.2;
-/** A line is short if it has more room for the next word than all but this share of full lines. */
+/** Blank lines are page breaks if more than this fraction of the paragraph ends have none. */
+const MAX_UNMARKED_FRACTION = 0.2;
+/** A line is short if it has more room for the next word than all but this fraction of full lines. */
 const SHORT_LINE_PERCENTILE = 0.03;
 
 /** Splits `items` after each one for which `isLast` holds. */
@@ -38,7 +38,7 @@ function doBlankLinesEndParagraphs(lines: readonly SourceLine[], width: number):
         isFullLine(lines[index]!, width) && line.endsSentence && !isFullLine(line, width),
     );
   const unmarkedCount = endLines.filter((line) => !line.isBeforeBlankLine).length;
-  return unmarkedCount <= endLines.length * MAX_UNMARKED_SHARE;
+  return unmarkedCount <= endLines.length * MAX_UNMARKED_FRACTION;
 }
 
 function splitAtBlankLines(lines: readonly SourceLine[], width: number): SourceLine[][] {

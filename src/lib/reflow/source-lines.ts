@@ -75,7 +75,7 @@ export function isInnerLine(line: SourceLine): boolean {
   return !line.endsSentence && !line.isBeforeBlankLine;
 }
 
-/** Returns the value that `share` of `values` lie below, or 0 if there are none. */
-export function getPercentile(values: readonly number[], share: number): number {
-  return Uint32Array.from(values).sort()[Math.floor(values.length * share)] ?? 0;
+/** Returns the value that `fraction` of `values` lie below, or 0 if there are none. */
+export function getPercentile(values: readonly number[], fraction: number): number {
+  return Uint32Array.from(values).sort()[Math.floor(values.length * fraction)] ?? 0;
 }

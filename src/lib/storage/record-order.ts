@@ -1,8 +1,5 @@
 import type { Reading, TextSummary } from '@/lib/records';
-
-function compareStrings(left: string, right: string): number {
-  return left < right ? -1 : Number(left > right);
-}
+import { compareStrings } from '@/lib/text/compare-strings';
 
 /** Returns the texts by descending `updatedAt`. Ties keep their order. */
 export function sortTexts(texts: readonly TextSummary[]): TextSummary[] {

@@ -28,7 +28,7 @@ function setStatus(context: StoreContext, status: StoreStatus): void {
   context.notifyListeners();
 }
 
-async function open(context: StoreContext): Promise<void> {
+async function openStore(context: StoreContext): Promise<void> {
   if (context.status === 'open') return;
   setStatus(context, 'opening');
   try {
@@ -55,11 +55,11 @@ export function createStore(storage: KeyValueStorage, options: StoreOptions = {}
   const notifyListeners = () => listeners.forEach((listener) => listener());
   const context = createStoreContext({ storage, migrations, now, notifyListeners });
   const { bodies, drafts, readings, texts, writer } = context;
-  const enqueue = createOperationQueue();
+  const enqueueOperation = createOperationQueue();
 
   /** Runs `operation` on the open library, then removes the keys that it or an earlier one left. */
   function runOperation<Result>(operation: () => Promise<Result>): Promise<Result> {
-    return enqueue(async () => {
+    return enqueueOperation(async () => {
       if (context.status !== 'open') throw new Error(`store status is "${context.status}"`);
       try {
         return await operation();
@@ -76,7 +76,7 @@ export function createStore(storage: KeyValueStorage, options: StoreOptions = {}
     },
 
     getStatus: () => context.status,
-    open: () => enqueue(() => open(context)),
+    open: () => enqueueOperation(() => openStore(context)),
 
     getAppState: () => context.appState,
     updateAppState: (changes) => runOperation(() => updateAppState(context, changes)),

@@ -29,7 +29,7 @@ function foldTypography(cluster: string): string {
 }
 
 function foldLetters(cluster: string): string {
-  // The detour through uppercase equates "ß" with "ss", and the two forms of sigma.
+  // Uppercasing first equates "ß" with "ss", and the two forms of sigma.
   const lowercase = foldTypography(cluster).toUpperCase().toLowerCase();
   const letters = removeAccents(lowercase).normalize('NFC');
   return BASE_LETTERS[letters] ?? letters;

@@ -1,11 +1,12 @@
 import { CONFIDENCE } from '@/constants/limits';
+import { clampValue } from '@/lib/clamp-value';
 
 type ParsedConfidence =
   | { readonly isAccepted: true; readonly confidence: number | null }
   | { readonly isAccepted: false };
 
 function clampConfidence(value: number): number {
-  return Math.min(Math.max(value, CONFIDENCE.min), CONFIDENCE.max);
+  return clampValue(value, CONFIDENCE.min, CONFIDENCE.max);
 }
 
 export function isValidConfidence(value: number | null): boolean {

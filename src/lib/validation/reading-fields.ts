@@ -1,4 +1,5 @@
-import { CONFIDENCE, MAX_LENGTH } from '@/constants/limits';
+import { MAX_LENGTH } from '@/constants/limits';
+import { MESSAGE } from '@/constants/messages';
 import { formatLimitMessage } from '@/lib/format/format-count';
 import type { ReadingDraftFields, ReadingFields } from '@/lib/records';
 
@@ -26,7 +27,7 @@ export function validateReadingFields(fields: ReadingDraftFields | ReadingFields
   }
 
   if (!isValidConfidence(fields.confidence)) {
-    errors.confidence = `Enter a number from ${CONFIDENCE.min} to ${CONFIDENCE.max}`;
+    errors.confidence = MESSAGE.invalidConfidence;
   }
 
   return errors;

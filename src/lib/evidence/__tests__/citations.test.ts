@@ -1,7 +1,13 @@
 import { describe, expect, it } from 'vitest';
 
+import { buildPassage } from '../../passage/build-passage';
 import type { EvidenceInput, Reading } from '../../records';
-import { countFlaggedLines, findCitingReadings, getAllEvidence } from '../citations';
+import {
+  countFlaggedLines,
+  findCitingReadings,
+  getAllEvidence,
+  getCitedParagraphs,
+} from '../citations';
 import { createEvidence } from '../evidence-line';
 
 const BODY = 'It was a dark night.';
@@ -39,5 +45,13 @@ describe('countFlaggedLines', () => {
     expect(
       countFlaggedLines(getAllEvidence([...READINGS, createReading('third', FLAGGED_LINE)])),
     ).toBe(2);
+  });
+});
+
+describe('getCitedParagraphs', () => {
+  it('includes every paragraph that a span crosses', () => {
+    const passage = buildPassage('a\n\nb\n\nc\n\nd\n\ne');
+
+    expect([...getCitedParagraphs(passage, [{ start: 3, end: 10 }])]).toEqual([1, 2, 3]);
   });
 });

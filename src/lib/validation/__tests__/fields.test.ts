@@ -63,7 +63,7 @@ describe('validateReadingFields', () => {
 
   it.each([null, -1, 101, 7.5, NaN])('refuses the confidence %s', (confidence) => {
     expect(validateReadingFields({ ...READING, confidence, pendingQuote: '' })).toEqual({
-      confidence: 'Enter a number from 0 to 100',
+      confidence: 'Enter a whole number from 0 to 100',
     });
   });
 });

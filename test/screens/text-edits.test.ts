@@ -1,0 +1,81 @@
+import { screen } from '@testing-library/react-native';
+
+import {
+  fillFields,
+  pressButton,
+  pressButtons,
+  pressWords,
+  saveBody,
+  scrollToRow,
+} from '../support/actions';
+import { isInViewport } from '../support/list-layout';
+import { getHighlightedText, getPassageRow } from '../support/queries';
+import { createStorage, renderApp, renderLibrary } from '../support/render-app';
+import {
+  createHarbourLibrary,
+  createLibrary,
+  createNumberedBody,
+  HARBOUR_BODY,
+  WAITING_READING,
+} from '../support/seeds';
+import { leaveForeground } from '../support/system-events';
+
+describe('After an edit of the body', () => {
+  async function scrollLongText() {
+    await renderLibrary(createLibrary(createNumberedBody(200)), '/texts/harbour');
+    await scrollToRow(getPassageRow('Entry 1 '), 120);
+  }
+
+  it('keeps the same words in view when text above them is deleted', async () => {
+    await scrollLongText();
+
+    await saveBody(createNumberedBody(200).split('\n\n').slice(40).join('\n\n'));
+
+    expect(isInViewport(getPassageRow('Entry 122 '))).toBe(true);
+  });
+
+  it('expands the header when the body no longer scrolls', async () => {
+    await scrollLongText();
+
+    await saveBody('One line.');
+
+    expect(screen.getByText('Ada Marsh · 2 words')).toBeOnTheScreen();
+  });
+
+  it('reports another flagged line although an equal count was dismissed', async () => {
+    await renderLibrary(createHarbourLibrary(WAITING_READING), '/texts/harbour');
+    await saveBody(HARBOUR_BODY.replace('lamp', 'fire'));
+    await pressButton('Dismiss');
+
+    await saveBody(HARBOUR_BODY.replace('Gulls', 'Terns'));
+
+    expect(screen.getByRole('alert', { name: '1 evidence line not found' })).toBeOnTheScreen();
+  });
+
+  it('drops the mark of a passage screen lower in the stack', async () => {
+    await renderLibrary(createHarbourLibrary(WAITING_READING), '/readings/waiting');
+    await pressButton(/^Gulls circled/);
+    await pressWords('lamp');
+    await pressButtons(/^Waiting, /, 'Open The Harbour');
+
+    await saveBody(`A new opening. ${HARBOUR_BODY}`);
+    await pressButtons('Back', 'Back');
+
+    expect(getHighlightedText('active')).toBe('');
+  });
+});
+
+describe('The draft of a text whose body is unreadable', () => {
+  it('repairs the text when it is saved', async () => {
+    const storage = await renderLibrary(createHarbourLibrary(), '/texts/harbour/edit');
+    await fillFields({ 'Passage text': 'The surviving words.' });
+    await leaveForeground();
+    const entries = { ...storage.getEntries(), 'body:harbour:1': '{' };
+    screen.unmount();
+    await renderApp(createStorage(entries));
+
+    await pressButtons(/^Unfinished text/, 'Save');
+
+    expect(getPassageRow('The surviving words.')).toBeOnTheScreen();
+  });
+});
