@@ -93,6 +93,6 @@ export const READING_EDITOR_STATES: ScreenState[] = [
     name: 'picker-choose-again',
     route: '/readings/clerk',
     performSteps: (page) => tapButtons(page, 'Choose again'),
-    getMarker: (page) => getText(page, /^Replacing: We close at nine/),
+    getMarker: (page) => getText(page, 'Replacing'),
   },
 ];

@@ -85,6 +85,7 @@ export const passageScale = {
   verseLineHeight: 27 / 19,
   lineGap: 0.36,
   paragraphGap: 0.95,
+  stanzaGap: 1.45,
   indentColumn: 0.4,
 } as const;
 
@@ -136,7 +137,7 @@ export const size = {
 
 /** Widths relative to the parent. */
 export const relativeWidth = {
-  headerSide: '24%',
+  headerSide: '21%',
   maxIndent: '25%',
   pairedButton: '40%',
   echoPlot: '44%',
@@ -149,6 +150,7 @@ export const proportion = {
   markGlyph: 0.62,
   markBaselineShift: 0.2,
   percentSign: 0.68,
+  threeDigitFigure: 0.86,
   barFill: 0.6,
 } as const;
 

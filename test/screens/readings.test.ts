@@ -1,7 +1,14 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
 
-import { addQuote, fillFields, pressButton, pressButtons, pressTab } from '../support/actions';
+import {
+  addQuote,
+  fillFields,
+  pressButton,
+  pressButtons,
+  pressTab,
+  pressWords,
+} from '../support/actions';
 import {
   getButton,
   getEditorQuotes,
@@ -106,6 +113,19 @@ describe('Reading Detail', () => {
       'The lamp burned low., Paragraph 1',
       'Gulls circled overhead., Paragraph 2',
     ]);
+  });
+
+  it('takes its first evidence line from the picker', async () => {
+    await renderLibrary(
+      createHarbourLibrary({ ...WAITING_READING, quotes: [] }),
+      '/readings/waiting',
+    );
+    await pressButton('Add evidence');
+    await pressWords('lamp');
+
+    await pressButton('Add evidence');
+
+    expect(getEvidenceLines()).toEqual(['lamp, Paragraph 1']);
   });
 
   it('leads to its text', async () => {

@@ -134,10 +134,18 @@ describe('Unreadable Readings', () => {
     expect(getHeading(error)).toBeOnTheScreen();
   });
 
-  it('take no new Reading, which would overwrite them', async () => {
+  it('disable New Reading', async () => {
+    await renderDamagedLibrary();
+
+    await pressButton(/^The Harbour/);
+
+    expect(getButton('New Reading')).toBeDisabled();
+  });
+
+  it('open no editor, whose save would overwrite them', async () => {
     const storage = await renderDamagedLibrary();
 
-    await pressButtons(/^The Harbour/, 'New Reading');
+    await openRoute('/texts/harbour/new-reading');
 
     expect(getHeading(error)).toBeOnTheScreen();
     expect(storage.getEntries()[READINGS_KEY]).toBe('{not JSON');

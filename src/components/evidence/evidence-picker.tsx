@@ -1,9 +1,9 @@
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useMemo, useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { MESSAGE } from '@/constants/messages';
-import { space } from '@/constants/theme';
+import { color, size, space } from '@/constants/theme';
 import { useWriteAction } from '@/hooks/use-write-action';
 import { getAllEvidence, getFoundSpans } from '@/lib/evidence/citations';
 import { estimateEvidenceOffset } from '@/lib/evidence/estimate-offset';
@@ -22,6 +22,7 @@ import { PassageView } from '../passage/passage-view';
 import { AppText } from '../ui/app-text';
 import { IconButton } from '../ui/icon-button';
 import { Screen } from '../ui/screen';
+import { SectionLabel } from '../ui/section-label';
 
 export function EvidencePicker({
   text,
@@ -75,9 +76,12 @@ export function EvidencePicker({
         Tap the first word, then the last
       </AppText>
       {replacedLine && (
-        <AppText variant="quoteSmall" tone="textPassage" numberOfLines={2} style={styles.hint}>
-          Replacing: {collapseWhitespace(replacedLine.quote)}
-        </AppText>
+        <View style={styles.replacedLine}>
+          <SectionLabel>Replacing</SectionLabel>
+          <AppText variant="quoteSmall" tone="textPassage" numberOfLines={2}>
+            {collapseWhitespace(replacedLine.quote)}
+          </AppText>
+        </View>
       )}
       <PassageView
         passage={passage}
@@ -101,5 +105,12 @@ export function EvidencePicker({
 }
 
 const styles = StyleSheet.create({
+  replacedLine: {
+    marginTop: space.md,
+    marginHorizontal: space.margin,
+    paddingLeft: space.md,
+    borderLeftWidth: size.rule,
+    borderLeftColor: color.borderStrong,
+  },
   hint: { paddingHorizontal: space.margin, textAlign: 'center' },
 });

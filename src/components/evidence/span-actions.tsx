@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { MAX_LENGTH } from '@/constants/limits';
-import { space } from '@/constants/theme';
+import { size, space } from '@/constants/theme';
 import type { Span } from '@/lib/text/span';
 
 import { openPassage } from '../navigation/routes';
@@ -13,6 +13,8 @@ import { AddToReadingSheet } from './add-to-reading-sheet';
 /** "Show in passage" and "Use as evidence", for a sentence or paragraph in a list. */
 export function SpanActions({ text, passage, span }: LoadedText & { span: Span }) {
   const [citedSpan, setCitedSpan] = useState<Span | null>(null);
+  // Without icons, both actions fit on one line of a narrow screen.
+  const hasIcons = useWindowDimensions().width >= size.narrowWindow;
 
   function citeSpan() {
     if (span.end - span.start > MAX_LENGTH.quote) {
@@ -25,11 +27,15 @@ export function SpanActions({ text, passage, span }: LoadedText & { span: Span }
   return (
     <View style={styles.actions}>
       <InlineAction
-        icon="corner-up-right"
+        icon={hasIcons ? 'corner-up-right' : undefined}
         label="Show in passage"
         onPress={() => openPassage(text.id, span)}
       />
-      <InlineAction icon="plus" label="Use as evidence" onPress={citeSpan} />
+      <InlineAction
+        icon={hasIcons ? 'plus' : undefined}
+        label="Use as evidence"
+        onPress={citeSpan}
+      />
       {citedSpan && (
         <AddToReadingSheet
           textId={text.id}
@@ -46,8 +52,7 @@ const styles = StyleSheet.create({
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    columnGap: space.md,
-    marginRight: -space.md,
+    columnGap: space.margin,
     marginBottom: -space.md,
   },
 });

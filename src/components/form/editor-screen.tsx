@@ -21,7 +21,7 @@ interface EditorScreenProps {
   title: string;
   session: EditorSession;
   /** Shown in the keyboard toolbar. */
-  status: ReactNode;
+  status?: ReactNode;
   isDraftRestored: boolean;
   isSaveDisabled?: boolean;
   /** False when the content makes room for the keyboard itself. */
@@ -65,7 +65,7 @@ export function EditorScreen({
             </Notice>
           )}
           {children}
-          <EditorFooter bottomInset={insets.bottom} />
+          <EditorFooter />
         </Screen>
       </KeyboardAvoidingView>
       {session.isConfirmingDiscard && (

@@ -6,6 +6,7 @@ import { useLengthLimit, type LengthLimit } from '@/hooks/use-length-limit';
 
 import { ErrorMessage } from '../ui/error-message';
 import { Input, type InputProps } from '../ui/input';
+import { Notice } from '../ui/notice';
 import { surfaces } from '../ui/surfaces';
 import { FieldAccessory, useKeyboardToolbar } from './keyboard-toolbar';
 
@@ -18,7 +19,7 @@ interface FormFieldProps extends Omit<InputProps, 'maxLength' | 'onFocus' | 'onB
   limit?: LengthLimit;
   error?: string | null;
   isFramed?: boolean;
-  /** Makes the input take all the height that its parent offers. */
+  /** Makes the input take all the height that its parent offers, with its error above it. */
   isFlexible?: boolean;
   frameStyle?: StyleProp<ViewStyle>;
 }
@@ -45,6 +46,7 @@ export function FormField({
 
   return (
     <View style={isFlexible && styles.flexible}>
+      {isFlexible && message && <Notice isError message={message} style={styles.notice} />}
       <View
         style={[
           styles.frame,
@@ -67,7 +69,7 @@ export function FormField({
         />
         {children}
       </View>
-      <ErrorMessage message={message} style={styles.error} />
+      {!isFlexible && <ErrorMessage message={message} style={styles.error} />}
       <FieldAccessory nativeId={generatedId} isFocused={focusedFieldId === fieldId} />
     </View>
   );
@@ -80,5 +82,6 @@ const styles = StyleSheet.create({
   focused: { borderColor: color.accentBorder },
   invalid: { borderColor: color.danger },
   input: { flex: 1, alignSelf: 'stretch' },
+  notice: { marginVertical: space.sm },
   error: { paddingVertical: space.sm },
 });

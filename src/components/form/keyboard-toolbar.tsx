@@ -1,5 +1,6 @@
 import { createContext, use, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { InputAccessoryView, Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { color, size, space } from '@/constants/theme';
 
@@ -48,8 +49,12 @@ export function FieldAccessory({ nativeId, isFocused }: { nativeId: string; isFo
 }
 
 /** The toolbar at the editor's bottom edge. On iOS the accessory view replaces it while typing. */
-export function EditorFooter({ bottomInset }: { bottomInset: number }) {
-  const { focusedFieldId } = useKeyboardToolbar();
+export function EditorFooter() {
+  const bottomInset = useSafeAreaInsets().bottom;
+  const { status, focusedFieldId } = useKeyboardToolbar();
+  if (!status && focusedFieldId === null) {
+    return null;
+  }
   if (Platform.OS === 'ios' && focusedFieldId !== null) {
     return <View style={{ height: bottomInset }} />;
   }
@@ -60,6 +65,15 @@ export function EditorFooter({ bottomInset }: { bottomInset: number }) {
       </View>
     </View>
   );
+}
+
+/** Ends a scrolling form without a status, so that its end does not move when the footer appears. */
+export function FooterSpacer() {
+  const { focusedFieldId } = useKeyboardToolbar();
+  const { bottom } = useSafeAreaInsets();
+  return focusedFieldId === null ? (
+    <View style={{ height: size.hairline + size.control + bottom }} />
+  ) : null;
 }
 
 function ToolbarContent() {

@@ -67,7 +67,7 @@ const styles = StyleSheet.create({
   },
   verseMargin: {
     minWidth: space.xl,
-    marginRight: -space.md,
+    marginRight: -space.xs,
     alignItems: 'flex-end',
     justifyContent: 'center',
   },

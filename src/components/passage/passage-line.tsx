@@ -90,7 +90,7 @@ function getGapScale({ isParagraphEnd, isLineEnd, isVerse, lineNumber }: Passage
   // In a poem without blank lines every line is a paragraph, but it is set as one stanza.
   const isUnspacedVerse = isVerse && lineNumber === null;
   if (isParagraphEnd && !isUnspacedVerse) {
-    return passageScale.paragraphGap;
+    return isVerse ? passageScale.stanzaGap : passageScale.paragraphGap;
   }
   return isLineEnd ? passageScale.lineGap : 0;
 }

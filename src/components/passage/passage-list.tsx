@@ -1,4 +1,12 @@
-import { useEffect, useImperativeHandle, useMemo, useRef, useState, type Ref } from 'react';
+import {
+  useEffect,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  useState,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import type { NativeScrollEvent } from 'react-native';
 
 import type { ListPosition } from '@/hooks/use-list-jump';
@@ -30,6 +38,8 @@ interface PassageListProps extends PassageScrollProps {
   passage: Passage;
   /** A span to reveal on mount, in place of the initial offset. */
   initialSpan?: Span | null;
+  /** Appears above the rows. */
+  hint?: ReactNode;
   evidenceSpans: readonly Span[];
   highlights: readonly Span[];
   activeSpan: Span | null;
@@ -46,6 +56,7 @@ export function PassageList({
   getInitialOffset,
   initialSpan,
   onOffsetChange,
+  hint,
   evidenceSpans,
   highlights,
   activeSpan,
@@ -98,6 +109,7 @@ export function PassageList({
         progress={progress}
         onSeek={(offset) => listRef.current?.scrollToPosition(getRowPosition(rows, offset))}
       />
+      {hint}
       <VirtualList
         ref={listRef}
         // Lets a hardware keyboard scroll the passage, which holds nothing else to focus.

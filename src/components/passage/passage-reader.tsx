@@ -55,7 +55,6 @@ export function PassageReader({
   const pressedWord = pressedEvidence?.word;
   return (
     <>
-      <SelectionHint hasSelection={selection !== null} />
       <PassageView
         passage={passage}
         initialSpan={target}
@@ -63,6 +62,7 @@ export function PassageReader({
         evidenceSpans={evidenceSpans}
         selection={selection}
         confirmLabel="Use as evidence"
+        hint={!viewProps.isFindOpen && <SelectionHint hasSelection={selection !== null} />}
         idleBar={bottomBar}
         onSelectionChange={setSelection}
         onConfirm={() => setIsCiting(true)}

@@ -23,6 +23,7 @@ export interface FindVisibilityProps {
 interface PassageViewProps extends PassageScrollProps, FindVisibilityProps {
   passage: Passage;
   initialSpan?: Span | null;
+  hint?: ReactNode;
   /** Drawn like a selection, but is not one. */
   markedSpan?: Span | null;
   evidenceSpans: readonly Span[];
@@ -51,13 +52,13 @@ export function PassageView({
   onSelectionChange,
   onConfirm,
   onEvidencePress,
-  ...scrollProps
+  ...listProps
 }: PassageViewProps) {
   const listRef = useRef<PassageListHandle>(null);
   const [panelHeight, setPanelHeight] = useState(0);
   const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
   const find = usePassageFind(passage, listRef);
-  const isFinding = isFindOpen && find.matches.length > 0;
+  const isFinding = isFindOpen && find.query.trim() !== '';
 
   function closeFind() {
     Keyboard.dismiss();
@@ -103,10 +104,12 @@ export function PassageView({
         passage={passage}
         evidenceSpans={evidenceSpans}
         highlights={isFinding ? find.matches : evidenceSpans}
-        activeSpan={isFinding ? find.matches[find.activeIndex]! : (selection ?? markedSpan)}
+        activeSpan={
+          isFinding ? (find.matches[find.activeIndex] ?? null) : (selection ?? markedSpan)
+        }
         extraClearance={isFindOpen ? keyboardHeight : panelClearance}
         handlers={{ onSegmentPress, onSegmentLongPress, onAccessibilityAction }}
-        {...scrollProps}
+        {...listProps}
       />
       {isFindOpen && <FindBar find={find} onDone={closeFind} />}
       {!isFindOpen && selection && (

@@ -28,19 +28,17 @@ export function SelectionHint({ hasSelection }: { hasSelection: boolean }) {
   return isVisible ? (
     <AppText
       variant="caption"
-      tone="accent"
+      tone="textMuted"
       maxFontSizeMultiplier={maxFontScale.title}
       style={styles.hint}
     >
-      {hasSelection ? 'Now tap its last word' : 'Tap a word to start a quote'}
+      {hasSelection ? 'Tap another word to adjust it' : 'Tap a word to start a quote'}
     </AppText>
   ) : null;
 }
 
 const styles = StyleSheet.create({
   hint: {
-    marginTop: space.sm,
-    marginBottom: -space.sm,
     paddingHorizontal: space.margin,
     textAlign: 'center',
   },

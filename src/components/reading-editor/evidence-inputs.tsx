@@ -7,6 +7,7 @@ import type { ReadingForm } from '@/lib/form/reading-form';
 
 import { useEvidencePicker } from '../evidence/use-evidence-picker';
 import { FormField } from '../form/form-field';
+import { FooterSpacer } from '../form/keyboard-toolbar';
 import { Button } from '../ui/button';
 
 interface EvidenceInputsProps {
@@ -67,6 +68,7 @@ export function EvidenceInputs({
           onPress={onAddQuote}
         />
       </FormField>
+      <FooterSpacer />
     </View>
   );
 }

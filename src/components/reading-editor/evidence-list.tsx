@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
 import type { FlatList } from 'react-native-gesture-handler';
 
-import { size, space } from '@/constants/theme';
+import { space } from '@/constants/theme';
 import { useFormValue } from '@/hooks/use-form-value';
 import { moveItem, type ReadingForm } from '@/lib/form/reading-form';
 import type { Passage } from '@/lib/passage/build-passage';
@@ -122,6 +122,5 @@ export function EvidenceList({
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
-  // iOS measures the keyboard's inset before the accessory view replaces the footer.
-  content: { paddingHorizontal: space.margin, paddingBottom: space.lg + size.control },
+  content: { paddingHorizontal: space.margin, paddingBottom: space.lg },
 });

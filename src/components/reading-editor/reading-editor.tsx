@@ -17,7 +17,6 @@ import type { LoadedText } from '../navigation/text-loader';
 import { useToast } from '../ui/toast';
 import { EvidenceInputs } from './evidence-inputs';
 import { EvidenceList, type EvidenceListHandle } from './evidence-list';
-import { HypothesisCounter } from './hypothesis-counter';
 import { ReadingFieldInputs } from './reading-field-inputs';
 
 interface ReadingEditorProps extends LoadedText {
@@ -95,7 +94,6 @@ export function ReadingEditor({
     <EditorScreen
       title={isNew ? 'New Reading' : 'Edit Reading'}
       session={session}
-      status={<HypothesisCounter form={form} />}
       isDraftRestored={draft !== undefined}
       // On iOS the list insets itself for the keyboard and scrolls to the focused field.
       avoidsKeyboard={Platform.OS !== 'ios'}

@@ -9,6 +9,7 @@ import { validateReadingFields } from '@/lib/validation/reading-fields';
 
 import { FormField } from '../form/form-field';
 import { TitleField } from '../form/title-field';
+import { AppText } from '../ui/app-text';
 import { SectionLabel } from '../ui/section-label';
 import { ConfidenceField } from './confidence-field';
 
@@ -30,7 +31,12 @@ export function ReadingFieldInputs({ form, hasSubmitted }: ReadingFieldInputsPro
         error={errors.title}
         onChangeText={(title) => form.setFields({ title })}
       />
-      <SectionLabel>Hypothesis</SectionLabel>
+      <View style={styles.labelRow}>
+        <SectionLabel>Hypothesis</SectionLabel>
+        <AppText variant="caption" tone="textMuted">
+          {formatNumber(fields.hypothesis.length)} / {formatNumber(MAX_LENGTH.hypothesis)}
+        </AppText>
+      </View>
       <FormField
         multiline
         isFramed
@@ -58,6 +64,12 @@ export function ReadingFieldInputs({ form, hasSubmitted }: ReadingFieldInputsPro
 
 const styles = StyleSheet.create({
   fields: { gap: space.sm, paddingBottom: space.sm },
+  labelRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+  },
   label: { marginTop: space.md },
   hypothesis: {
     minHeight: size.hypothesisField,

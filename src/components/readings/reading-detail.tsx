@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { space } from '@/constants/theme';
 import { usePassage } from '@/hooks/use-passage';
@@ -9,10 +10,12 @@ import { useStore } from '@/store/store-provider';
 import { ActionBar } from '../bar/action-bar';
 import { BarButton } from '../bar/bar-button';
 import { EvidenceQuote } from '../evidence/evidence-quote';
+import { useEvidencePicker } from '../evidence/use-evidence-picker';
 import { navigateBack, openCompare, openNewReading, openReadingEditor } from '../navigation/routes';
 import { DeletePrompt } from '../overlay/delete-prompt';
 import { Overlay } from '../overlay/overlay';
 import { AppText } from '../ui/app-text';
+import { Button } from '../ui/button';
 import { Screen } from '../ui/screen';
 import { VirtualList } from '../ui/virtual-list';
 import { ReadingHeader } from './reading-header';
@@ -21,6 +24,7 @@ export function ReadingDetail({ reading }: { reading: Reading }) {
   const { id, textId, title, evidence } = reading;
   const store = useStore();
   const { passage } = usePassage(textId);
+  const pickEvidence = useEvidencePicker(textId);
   const canCompare = useReadings(textId).length > 1;
   const [isDeleting, setIsDeleting] = useState(false);
 
@@ -33,9 +37,19 @@ export function ReadingDetail({ reading }: { reading: Reading }) {
         keyExtractor={(line) => line.id}
         ListHeaderComponent={<ReadingHeader reading={reading} />}
         ListEmptyComponent={
-          <AppText tone="textMuted">
-            No evidence yet. Edit this Reading, or tap a word in the passage to quote it.
-          </AppText>
+          <View style={styles.empty}>
+            <AppText tone="textMuted">
+              No evidence yet. Quote the lines that support this hypothesis.
+            </AppText>
+            <Button
+              variant="outline"
+              icon="plus"
+              label="Add evidence"
+              onPress={() =>
+                pickEvidence({ evidence, onPick: (line) => store.addEvidence(id, line) })
+              }
+            />
+          </View>
         }
         renderItem={({ item }) => <EvidenceQuote reading={reading} line={item} passage={passage} />}
       />
@@ -65,3 +79,7 @@ export function ReadingDetail({ reading }: { reading: Reading }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  empty: { gap: space.lg },
+});

@@ -5,7 +5,7 @@ export function UnreadableReadings() {
     <StatusMessage
       isError
       title="This text's Readings could not be opened"
-      description="They have not been changed. Reopen Pilcrow to try again; until then this text takes no new Reading."
+      description="Nothing has been changed. Reopen Pilcrow to try again. You can add Readings once they open."
     />
   );
 }

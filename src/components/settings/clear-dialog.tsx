@@ -33,6 +33,7 @@ export function ClearDialog({ action, contents, onClear, onClose }: ClearDialogP
         <Input
           autoFocus
           aria-label={`Type ${CONFIRMATION_WORD} to confirm`}
+          placeholder={`Type ${CONFIRMATION_WORD}`}
           autoCapitalize="characters"
           autoCorrect={false}
           value={confirmation}

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import type { TextSummary } from '@/lib/records';
+import { useHasUnreadableReadings } from '@/store/selectors';
 
 import { ActionBar } from '../bar/action-bar';
 import { BarButton } from '../bar/bar-button';
@@ -16,6 +17,7 @@ interface TextActionBarProps {
 
 export function TextActionBar({ text, hasBody, onOpenTool }: TextActionBarProps) {
   const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const hasUnreadableReadings = useHasUnreadableReadings(text.id);
 
   return (
     <>
@@ -24,7 +26,7 @@ export function TextActionBar({ text, hasBody, onOpenTool }: TextActionBarProps)
           icon: 'plus',
           label: 'New Reading',
           caption: 'Reading',
-          disabled: !hasBody,
+          disabled: !hasBody || hasUnreadableReadings,
           onPress: () => openNewReading(text.id),
         }}
       >

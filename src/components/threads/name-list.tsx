@@ -10,6 +10,7 @@ import type { AnalyzedText } from '../insights/analysis-loader';
 import { openOccurrences } from '../navigation/routes';
 import { AppText } from '../ui/app-text';
 import { GradientFill } from '../ui/gradient-fill';
+import { SectionLabel } from '../ui/section-label';
 import { StatusMessage } from '../ui/status-message';
 import { Touchable } from '../ui/touchable';
 import { VirtualList, type ListScrollProps } from '../ui/virtual-list';
@@ -27,7 +28,13 @@ export function NameList({
   const openName = (name: Name) => openOccurrences(text.id, 'name', names.indexOf(name));
 
   if (names.length === 0) {
-    return <StatusMessage icon="users" title="No capitalized names found." />;
+    return (
+      <StatusMessage
+        icon="users"
+        title="No capitalized names found."
+        description="A name is a capitalized word that appears at least once in mid-sentence."
+      />
+    );
   }
   return (
     <VirtualList
@@ -35,7 +42,12 @@ export function NameList({
       keyExtractor={({ name }) => name}
       getInitialPosition={getInitialPosition}
       onPositionChange={onPositionChange}
-      ListHeaderComponent={web && <WebChart web={web} onNamePress={openName} />}
+      ListHeaderComponent={
+        <>
+          {web && <WebChart web={web} onNamePress={openName} />}
+          <SectionLabel style={styles.heading}>Names by mentions</SectionLabel>
+        </>
+      }
       renderItem={({ item }) => (
         <Touchable
           aria-label={`${item.name} ×${formatNumber(item.count)}`}
@@ -62,6 +74,7 @@ export function NameList({
 }
 
 const styles = StyleSheet.create({
+  heading: { marginVertical: space.sm },
   row: { gap: space.xxs, paddingTop: space.xs, paddingBottom: space.md },
   labels: { flexDirection: 'row', alignItems: 'baseline', gap: space.md },
   name: { flex: 1 },

@@ -85,8 +85,10 @@ export function WebChart({ web, onNamePress }: WebChartProps) {
             />
           ))}
         </Svg>
-        {nodes.map(({ label }, index) => (
+        {nodes.map(({ x, label }, index) => (
           <View key={index} aria-hidden style={[styles.labelSlot, label]}>
+            {/* Spare width goes to the inner side, which moves the label off the lines. */}
+            <View style={{ flexGrow: x }} />
             <AppText
               variant="captionStrong"
               numberOfLines={1}
@@ -96,6 +98,7 @@ export function WebChart({ web, onNamePress }: WebChartProps) {
             >
               {names[index]!.name}
             </AppText>
+            <View style={{ flexGrow: width - x }} />
           </View>
         ))}
         {nodes.map(({ x, y }, index) => (
@@ -117,7 +120,7 @@ export function WebChart({ web, onNamePress }: WebChartProps) {
 
 const styles = StyleSheet.create({
   card: { gap: space.sm, marginBottom: space.md, paddingHorizontal: space.xs },
-  labelSlot: { position: 'absolute', alignItems: 'center' },
+  labelSlot: { position: 'absolute', flexDirection: 'row' },
   label: {
     ...corners.track,
     maxWidth: '100%',

@@ -26,7 +26,10 @@ export function ConfidenceRing({
   const scale = clampValue(useWindowDimensions().fontScale, 1, maxFontScale.title);
   const { stroke } = ringSize[size];
   const diameter = ringSize[size].diameter * scale;
-  const fontSize = ringSize[size].fontSize * scale;
+  const fontSize =
+    ringSize[size].fontSize *
+    scale *
+    (confidence === CONFIDENCE.max ? proportion.threeDigitFigure : 1);
   const center = diameter / 2;
   const radius = center - stroke / 2;
   const circumference = 2 * Math.PI * radius;

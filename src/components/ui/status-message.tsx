@@ -17,6 +17,8 @@ interface StatusMessageProps {
   isError?: boolean;
 }
 
+const LONG_TITLE_LENGTH = 36;
+
 /** An empty or error state that fills its area. `children` is the action that leads on. */
 export function StatusMessage({
   icon,
@@ -36,7 +38,11 @@ export function StatusMessage({
     >
       <FadeIn style={styles.message}>
         <Emblem icon={isError ? 'alert-triangle' : icon} />
-        <AppText role="heading" variant="titleMedium" style={[styles.text, styles.title]}>
+        <AppText
+          role="heading"
+          variant={title.length > LONG_TITLE_LENGTH ? 'titleDialog' : 'titleMedium'}
+          style={[styles.text, styles.title]}
+        >
           {title}
         </AppText>
         {description !== undefined && (
