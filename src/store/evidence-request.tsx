@@ -1,6 +1,7 @@
 import { createContext, use, useState, type PropsWithChildren } from 'react';
 
 import type { EvidenceInput } from '@/lib/records';
+import type { Span } from '@/lib/text/span';
 
 /** What the evidence picker needs from the screen that opened it. */
 export interface EvidenceRequest {
@@ -8,6 +9,8 @@ export interface EvidenceRequest {
   evidence: readonly EvidenceInput[];
   /** The flagged line to replace; the picker opens near it. */
   replacedLine?: EvidenceInput;
+  /** A span to open at, which is marked briefly. */
+  target?: Span;
   /** Takes the chosen line. If it rejects, the picker stays open and shows the save error. */
   onPick: (line: EvidenceInput) => Promise<unknown> | void;
 }

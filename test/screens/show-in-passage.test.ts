@@ -93,6 +93,18 @@ describe('Show in passage', () => {
   });
 });
 
+describe('Show in passage from the Reading Editor', () => {
+  it('opens the picker at the line, and marks it', async () => {
+    const reading = { ...WAITING_READING, quotes: ['Entry 150 ends.'] };
+    await renderLibrary(createLibrary(createNumberedBody(200), reading), '/readings/waiting/edit');
+
+    await pressButton(/^Entry 150 ends.*Show in passage$/);
+
+    expect(isInViewport(getPassageRow('Entry 150 '))).toBe(true);
+    expect(getHighlightedText('active')).toBe('Entry 150 ends.');
+  });
+});
+
 describe('Find in passage', () => {
   async function findQuery(body: string, query: string) {
     await renderLibrary(createLibrary(body), '/texts/harbour');

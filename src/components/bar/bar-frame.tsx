@@ -6,7 +6,7 @@ import { useBarLayout } from '@/hooks/use-bar-layout';
 
 import { GradientFill } from '../ui/gradient-fill';
 
-/** Floats its children in a row at the bottom of the screen, over a fade. */
+/** Floats its children in a row at the bottom of the screen, over a fade. Empty, it is the fade alone. */
 export function BarFrame({ children }: PropsWithChildren) {
   const { bottomOffset, sideMargin, gap } = useBarLayout();
   return (

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { MESSAGE } from '@/constants/messages';
 import { color, size, space } from '@/constants/theme';
+import { useTemporaryMark } from '@/hooks/use-temporary-mark';
 import { useWriteAction } from '@/hooks/use-write-action';
 import { getAllEvidence, getFoundSpans } from '@/lib/evidence/citations';
 import { estimateEvidenceOffset } from '@/lib/evidence/estimate-offset';
@@ -37,7 +38,8 @@ export function EvidencePicker({
   const [isFindOpen, setIsFindOpen] = useState(false);
   const [refusedSpan, setRefusedSpan] = useState<Span | null>(null);
   const hasPickedRef = useRef(false);
-  const { evidence, replacedLine, onPick } = request;
+  const { evidence, replacedLine, target = null, onPick } = request;
+  const markedSpan = useTemporaryMark(target);
 
   const evidenceSpans = useMemo(() => {
     const lines = [...getAllEvidence(readings), ...evidence];
@@ -87,8 +89,9 @@ export function EvidencePicker({
         passage={passage}
         getInitialOffset={() => pickerOffsets.get(text.id) ?? store.getScrollPosition(text.id)}
         initialSpan={
-          replacedOffset === undefined ? null : { start: replacedOffset, end: replacedOffset }
+          replacedOffset === undefined ? target : { start: replacedOffset, end: replacedOffset }
         }
+        markedSpan={markedSpan}
         evidenceSpans={evidenceSpans}
         selection={selection}
         confirmLabel={replacedLine ? 'Replace line' : 'Add evidence'}

@@ -10,13 +10,22 @@ interface LocationLinkProps extends TouchableProps {
   quote: string;
   location: string;
   variant?: 'quote' | 'quoteSmall';
+  numberOfLines?: number;
 }
 
 /** A quote over its location, as one control that shows it in the passage. */
-export function LocationLink({ quote, location, variant = 'quote', ...rest }: LocationLinkProps) {
+export function LocationLink({
+  quote,
+  location,
+  variant = 'quote',
+  numberOfLines,
+  ...rest
+}: LocationLinkProps) {
   return (
     <Touchable aria-label={`${quote}, ${location}, Show in passage`} {...rest}>
-      <AppText variant={variant}>{quote}</AppText>
+      <AppText variant={variant} numberOfLines={numberOfLines}>
+        {quote}
+      </AppText>
       <View style={styles.location}>
         <AppText variant="caption" tone="textMuted" style={styles.label}>
           {location}

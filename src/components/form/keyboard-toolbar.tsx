@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { color, size, space } from '@/constants/theme';
 
+import { BarFrame } from '../bar/bar-frame';
 import { Chip } from '../ui/chip';
 import { surfaces } from '../ui/surfaces';
 
@@ -53,7 +54,7 @@ export function EditorFooter() {
   const bottomInset = useSafeAreaInsets().bottom;
   const { status, focusedFieldId } = useKeyboardToolbar();
   if (!status && focusedFieldId === null) {
-    return null;
+    return <BarFrame />;
   }
   if (Platform.OS === 'ios' && focusedFieldId !== null) {
     return <View style={{ height: bottomInset }} />;

@@ -1,6 +1,6 @@
-import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 
-import { duration } from '@/constants/theme';
+import { useTemporaryMark } from '@/hooks/use-temporary-mark';
 import { getAllEvidence, getFoundSpans } from '@/lib/evidence/citations';
 import type { Passage } from '@/lib/passage/build-passage';
 import { selectWord } from '@/lib/passage/selection';
@@ -34,18 +34,11 @@ export function PassageReader({
   const readings = useReadings(textId);
   const evidenceSpans = useMemo(() => getFoundSpans(getAllEvidence(readings)), [readings]);
   const [selection, setSelection] = useState(isTargetSelected ? target : null);
-  const [markedSpan, setMarkedSpan] = useState(isTargetSelected ? null : target);
+  const markedSpan = useTemporaryMark(isTargetSelected ? null : target);
   const [isCiting, setIsCiting] = useState(false);
   const [pressedEvidence, setPressedEvidence] = useState<{ span: Span; word: Span | null } | null>(
     null,
   );
-
-  useEffect(() => {
-    if (markedSpan) {
-      const timerId = setTimeout(() => setMarkedSpan(null), duration.spanMark);
-      return () => clearTimeout(timerId);
-    }
-  }, [markedSpan]);
 
   function startSelection(word: Span) {
     setPressedEvidence(null);

@@ -5,34 +5,27 @@ import { size, space } from '@/constants/theme';
 import { useFormValue } from '@/hooks/use-form-value';
 import type { ReadingForm } from '@/lib/form/reading-form';
 
-import { useEvidencePicker } from '../evidence/use-evidence-picker';
 import { FormField } from '../form/form-field';
 import { FooterSpacer } from '../form/keyboard-toolbar';
 import { Button } from '../ui/button';
 
 interface EvidenceInputsProps {
   form: ReadingForm;
-  textId: string;
   quoteError: string | null;
   onQuoteChange: () => void;
   onAddQuote: () => void;
+  onOpenPicker: () => void;
 }
 
 /** The two ways to add a line: the picker, and a pasted quote. */
 export function EvidenceInputs({
   form,
-  textId,
   quoteError,
   onQuoteChange,
   onAddQuote,
+  onOpenPicker,
 }: EvidenceInputsProps) {
   const pendingQuote = useFormValue(form, (fields) => fields.pendingQuote);
-  const pickEvidence = useEvidencePicker(textId);
-
-  function openPicker() {
-    const { evidence } = form.getFields();
-    pickEvidence({ evidence, onPick: (line) => form.setFields({ evidence: [...evidence, line] }) });
-  }
 
   function handleChangeText(value: string) {
     onQuoteChange();
@@ -41,7 +34,7 @@ export function EvidenceInputs({
 
   return (
     <View style={styles.inputs}>
-      <Button variant="outline" icon="plus" label="Add evidence" onPress={openPicker} />
+      <Button variant="outline" icon="plus" label="Add evidence" onPress={onOpenPicker} />
       <FormField
         multiline
         isFramed

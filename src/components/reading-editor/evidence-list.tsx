@@ -6,11 +6,14 @@ import type { FlatList } from 'react-native-gesture-handler';
 
 import { space } from '@/constants/theme';
 import { useFormValue } from '@/hooks/use-form-value';
+import { getEvidenceSpan } from '@/lib/evidence/evidence-line';
 import { moveItem, type ReadingForm } from '@/lib/form/reading-form';
 import type { Passage } from '@/lib/passage/build-passage';
 import type { EvidenceInput } from '@/lib/records';
+import type { Span } from '@/lib/text/span';
 
 import { useEvidencePicker } from '../evidence/use-evidence-picker';
+import { FadedViewport } from '../ui/faded-viewport';
 import { EvidenceRow } from './evidence-row';
 
 export interface EvidenceListHandle {
@@ -27,6 +30,7 @@ interface EvidenceListProps {
   footer: ReactElement;
   /** Keeps the footer in view when its height changes. */
   hasFooterError: boolean;
+  onShowSpan: (span: Span) => void;
 }
 
 const MOUNTED_SCREEN_COUNT = 5;
@@ -40,6 +44,7 @@ export function EvidenceList({
   header,
   footer,
   hasFooterError,
+  onShowSpan,
 }: EvidenceListProps) {
   const listRef = useRef<FlatList<EvidenceInput>>(null);
   const contentHeightRef = useRef(0);
@@ -85,42 +90,46 @@ export function EvidenceList({
   }
 
   return (
-    <DraggableFlatList
-      ref={listRef}
-      data={[...evidence]}
-      keyExtractor={(line) => line.id}
-      ListHeaderComponent={header}
-      ListFooterComponent={footer}
-      // An eager drag gesture would take touches from the scroll view and the slider.
-      activationDistance={space.md}
-      windowSize={MOUNTED_SCREEN_COUNT}
-      automaticallyAdjustKeyboardInsets
-      // Android would otherwise detach a focused field that scrolls out of view.
-      removeClippedSubviews={false}
-      keyboardShouldPersistTaps="handled"
-      showsVerticalScrollIndicator={false}
-      containerStyle={styles.container}
-      style={styles.container}
-      contentContainerStyle={styles.content}
-      onContentSizeChange={handleContentSizeChange}
-      onDragBegin={() => void Haptics.selectionAsync()}
-      onDragEnd={({ from, to }) => moveLine(from, to)}
-      renderItem={({ item, getIndex, drag, isActive }) => (
-        <EvidenceRow
-          line={item}
-          passage={passage}
-          isDragged={isActive}
-          onDrag={drag}
-          onMove={(step) => moveLine(getIndex() ?? 0, (getIndex() ?? 0) + step)}
-          onRemove={() => removeLine(item.id)}
-          onChooseAgain={() => pickReplacement(item)}
-        />
-      )}
-    />
+    <FadedViewport>
+      {' '}
+      <DraggableFlatList
+        ref={listRef}
+        data={[...evidence]}
+        keyExtractor={(line) => line.id}
+        ListHeaderComponent={header}
+        ListFooterComponent={footer}
+        // An eager drag gesture would take touches from the scroll view and the slider.
+        activationDistance={space.md}
+        windowSize={MOUNTED_SCREEN_COUNT}
+        automaticallyAdjustKeyboardInsets
+        // Android would otherwise detach a focused field that scrolls out of view.
+        removeClippedSubviews={false}
+        keyboardShouldPersistTaps="handled"
+        showsVerticalScrollIndicator={false}
+        containerStyle={styles.container}
+        style={styles.container}
+        contentContainerStyle={styles.content}
+        onContentSizeChange={handleContentSizeChange}
+        onDragBegin={() => void Haptics.selectionAsync()}
+        onDragEnd={({ from, to }) => moveLine(from, to)}
+        renderItem={({ item, getIndex, drag, isActive }) => (
+          <EvidenceRow
+            line={item}
+            passage={passage}
+            isDragged={isActive}
+            onDrag={drag}
+            onMove={(step) => moveLine(getIndex() ?? 0, (getIndex() ?? 0) + step)}
+            onShow={() => onShowSpan(getEvidenceSpan(item))}
+            onRemove={() => removeLine(item.id)}
+            onChooseAgain={() => pickReplacement(item)}
+          />
+        )}
+      />
+    </FadedViewport>
   );
 }
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
-  content: { paddingHorizontal: space.margin, paddingBottom: space.lg },
+  content: { paddingTop: space.xs, paddingHorizontal: space.margin, paddingBottom: space.lg },
 });

@@ -7,6 +7,7 @@ import type { EvidenceInput } from '@/lib/records';
 import { createExcerpt } from '@/lib/text/excerpt';
 
 import { FlaggedLabel } from '../evidence/flagged-label';
+import { LocationLink } from '../evidence/location-link';
 import { AppText } from '../ui/app-text';
 import { IconButton } from '../ui/icon-button';
 import { surfaces } from '../ui/surfaces';
@@ -17,11 +18,13 @@ interface EvidenceRowProps {
   isDragged: boolean;
   onDrag: () => void;
   onMove: (step: 1 | -1) => void;
+  onShow: () => void;
   onRemove: () => void;
   onChooseAgain: () => void;
 }
 
 const LABEL_EXCERPT_LENGTH = 40;
+const MAX_QUOTE_LINES = 5;
 const DRAG_DELAY_MS = 120;
 const MOVE_ACTIONS = [
   { name: 'moveUp', label: 'Move up' },
@@ -34,6 +37,7 @@ export function EvidenceRow({
   isDragged,
   onDrag,
   onMove,
+  onShow,
   onRemove,
   onChooseAgain,
 }: EvidenceRowProps) {
@@ -53,22 +57,23 @@ export function EvidenceRow({
           delayLongPress={DRAG_DELAY_MS}
           onLongPress={onDrag}
         />
-        <View style={styles.content}>
-          <AppText
-            variant="quoteSmall"
-            tone={line.found ? 'textPrimary' : 'textMuted'}
-            numberOfLines={5}
-          >
-            {quote}
-          </AppText>
-          {location === null ? (
-            <FlaggedLabel onChooseAgain={onChooseAgain} />
-          ) : (
-            <AppText variant="caption" tone="textMuted">
-              {location}
+        {location === null ? (
+          <View style={styles.content}>
+            <AppText variant="quoteSmall" tone="textMuted" numberOfLines={MAX_QUOTE_LINES}>
+              {quote}
             </AppText>
-          )}
-        </View>
+            <FlaggedLabel onChooseAgain={onChooseAgain} />
+          </View>
+        ) : (
+          <LocationLink
+            variant="quoteSmall"
+            numberOfLines={MAX_QUOTE_LINES}
+            quote={quote}
+            location={location}
+            onPress={onShow}
+            style={styles.content}
+          />
+        )}
         <IconButton icon="x" label={`Remove: ${excerpt}`} onPress={onRemove} />
       </View>
     </View>

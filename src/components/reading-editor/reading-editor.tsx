@@ -8,9 +8,11 @@ import { recheckEvidence } from '@/lib/evidence/recheck-evidence';
 import { createFormState } from '@/lib/form/form-state';
 import { areReadingFieldsEqual, resolvePendingQuote } from '@/lib/form/reading-form';
 import type { ReadingDraftFields } from '@/lib/records';
+import type { Span } from '@/lib/text/span';
 import { validateReadingFields } from '@/lib/validation/reading-fields';
 import { useStore } from '@/store/store-provider';
 
+import { useEvidencePicker } from '../evidence/use-evidence-picker';
 import { EditorScreen } from '../form/editor-screen';
 import { navigateBack } from '../navigation/routes';
 import type { LoadedText } from '../navigation/text-loader';
@@ -35,6 +37,7 @@ export function ReadingEditor({
 }: ReadingEditorProps) {
   const store = useStore();
   const showToast = useToast();
+  const pickEvidence = useEvidencePicker(text.id);
   const listRef = useRef<EvidenceListHandle>(null);
   const [baseFields] = useState(initialFields);
   const draft = useInitialDraft('reading', readingId);
@@ -53,6 +56,15 @@ export function ReadingEditor({
     isChanged: (fields) => !areReadingFieldsEqual(fields, baseFields),
     createDraft: (fields) => ({ kind: 'reading', id: readingId, textId: text.id, fields }),
   });
+
+  function openPicker(target?: Span) {
+    const { evidence } = form.getFields();
+    pickEvidence({
+      evidence,
+      target,
+      onPick: (line) => form.setFields({ evidence: [...evidence, line] }),
+    });
+  }
 
   /** Moves a pasted quote into the evidence. Returns false if the quote is refused. */
   function addPendingQuote(): boolean {
@@ -105,11 +117,12 @@ export function ReadingEditor({
         textId={text.id}
         passage={passage}
         header={<ReadingFieldInputs form={form} hasSubmitted={hasSubmitted} />}
+        onShowSpan={openPicker}
         hasFooterError={quoteError !== null}
         footer={
           <EvidenceInputs
             form={form}
-            textId={text.id}
+            onOpenPicker={() => openPicker()}
             quoteError={quoteError}
             onQuoteChange={() => setQuoteError(null)}
             onAddQuote={addPendingQuote}
