@@ -45,7 +45,7 @@ export const TEXT_EDITOR_STATES: ScreenState[] = [
       await fillFields(page, { Title: 'Draft 4', Author: 'A'.repeat(121) });
       await tapButtons(page, 'Save');
     },
-    getMarker: (page) => getAlert(page, 'Type or paste the passage'),
+    getMarker: (page) => getAlert(page, 'Enter the passage'),
   },
   {
     name: 'text-editor-limit-reached',

@@ -129,6 +129,7 @@ export const size = {
   /** A title or a pasted quote grows to this height, then scrolls. */
   growingField: 108,
   illustration: 300,
+  statusTitle: 296,
   dialogMaxWidth: 360,
   /** Below these window dimensions, layouts switch to their compact form. */
   narrowWindow: 360,

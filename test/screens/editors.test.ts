@@ -147,7 +147,7 @@ describe('Text Editor', () => {
 
     await pressButton('Save');
 
-    expect(screen.getByText('Type or paste the passage')).toBeOnTheScreen();
+    expect(screen.getByText('Enter the passage')).toBeOnTheScreen();
   });
 
   it('opens a saved text with its values and word count', async () => {

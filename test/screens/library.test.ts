@@ -60,6 +60,14 @@ describe('Search', () => {
     expect(getHighlightedText('single')).toBe(match);
   });
 
+  it('counts the matches', async () => {
+    await renderLibrary(TEXTS);
+
+    await fillFields({ Search: 'emile' });
+
+    expect(screen.getByText(`1 of ${TEXTS.length} texts`)).toBeOnTheScreen();
+  });
+
   it('names the query that matches nothing', async () => {
     await renderLibrary(TEXTS);
 

@@ -12,6 +12,7 @@ import { ReadingCard } from '../readings/reading-card';
 import { StatusMessage } from '../ui/status-message';
 import { ComparisonHeader } from './comparison-header';
 import { ComparisonItem } from './comparison-item';
+import { SideBadge } from './side-badge';
 
 interface CompareScreenProps {
   text: TextSummary;
@@ -47,7 +48,7 @@ export function CompareScreen({ text, readingId }: CompareScreenProps) {
             role="checkbox"
             aria-checked={reading === first}
             reading={reading}
-            badge={reading === first ? 'A' : undefined}
+            badge={reading === first ? <SideBadge side="A" /> : undefined}
             onPress={() => setChosenIds(reading === first ? [] : [...chosenIds, reading.id])}
           />
         )}

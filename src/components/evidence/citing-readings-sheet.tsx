@@ -1,12 +1,15 @@
 import { View } from 'react-native';
 
-import { findCitingReadings } from '@/lib/evidence/citations';
+import { findCitingReadings, getAllEvidence } from '@/lib/evidence/citations';
+import { getEvidenceSpan } from '@/lib/evidence/evidence-line';
 import { formatCount } from '@/lib/format/format-count';
 import type { Reading } from '@/lib/records';
-import type { Span } from '@/lib/text/span';
+import { collapseWhitespace } from '@/lib/text/excerpt';
+import { doSpansOverlap, type Span } from '@/lib/text/span';
 
 import { openReading } from '../navigation/routes';
 import { Overlay } from '../overlay/overlay';
+import { AppText } from '../ui/app-text';
 import { Button } from '../ui/button';
 import { ReadingOption } from './reading-option';
 
@@ -25,6 +28,9 @@ export function CitingReadingsSheet({
   onClose,
 }: CitingReadingsSheetProps) {
   const citingReadings = findCitingReadings(readings, span);
+  const pressedLine = getAllEvidence(citingReadings).find(
+    (line) => line.found && doSpansOverlap(getEvidenceSpan(line), span),
+  );
 
   function showReading(readingId: string) {
     onClose();
@@ -37,6 +43,11 @@ export function CitingReadingsSheet({
       title={`Cited in ${formatCount(citingReadings.length, 'Reading')}`}
       onClose={onClose}
     >
+      {pressedLine && (
+        <AppText variant="quoteSmall" tone="textPassage" numberOfLines={2}>
+          {collapseWhitespace(pressedLine.quote)}
+        </AppText>
+      )}
       <View>
         {citingReadings.map((reading) => (
           <ReadingOption

@@ -52,7 +52,7 @@ const styles = StyleSheet.create({
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    columnGap: space.margin,
+    columnGap: space.lg,
     marginBottom: -space.md,
   },
 });

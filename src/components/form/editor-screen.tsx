@@ -85,5 +85,5 @@ export function EditorScreen({
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
-  notice: { marginHorizontal: space.margin, marginBottom: space.xs },
+  notice: { marginHorizontal: space.margin, marginTop: space.xs, marginBottom: space.sm },
 });

@@ -1,9 +1,8 @@
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { space } from '@/constants/theme';
 import type { TextSummary } from '@/lib/records';
-import { createTextIndex, searchTexts } from '@/lib/search/search-texts';
 import { useDrafts } from '@/store/selectors';
 
 import { openNewText } from '../navigation/routes';
@@ -15,19 +14,17 @@ import { DeleteTextPrompt } from './delete-text-prompt';
 import { DraftList } from './draft-list';
 import { SwipeableTextCard } from './swipeable-text-card';
 
-/** The texts that match `query`, under any drafts, or the empty state that applies. */
-export function TextList({ texts, query }: { texts: readonly TextSummary[]; query: string }) {
+/** The `matches` of `query`, under any drafts, or the empty state that applies. */
+export function TextList({ matches, query }: { matches: readonly TextSummary[]; query: string }) {
   const drafts = useDrafts();
   const listRef = useRef<VirtualListHandle>(null);
   const [textToDelete, setTextToDelete] = useState<TextSummary | null>(null);
-  const index = useMemo(() => createTextIndex(texts), [texts]);
-  const matches = searchTexts(index, query);
   const isSearching = query.trim() !== '';
   const closeDialog = () => setTextToDelete(null);
 
   useEffect(() => listRef.current?.scrollToTop(), [query]);
 
-  if (texts.length === 0) {
+  if (!isSearching && matches.length === 0) {
     return (
       <>
         <View style={styles.drafts}>
@@ -45,7 +42,7 @@ export function TextList({ texts, query }: { texts: readonly TextSummary[]; quer
 
   return (
     <>
-      {isSearching && matches.length === 0 ? (
+      {matches.length === 0 ? (
         <StatusMessage
           icon="search"
           title={`No texts match '${query.trim()}'`}

@@ -84,6 +84,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     padding: space.sm,
+    paddingLeft: space.md,
     backgroundColor: color.surfaceRaised,
   },
   field: { flex: 1 },

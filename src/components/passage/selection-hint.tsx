@@ -38,8 +38,5 @@ export function SelectionHint({ hasSelection }: { hasSelection: boolean }) {
 }
 
 const styles = StyleSheet.create({
-  hint: {
-    paddingHorizontal: space.margin,
-    textAlign: 'center',
-  },
+  hint: { paddingBottom: space.xs, paddingHorizontal: space.margin, textAlign: 'center' },
 });

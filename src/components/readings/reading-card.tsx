@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { color, space } from '@/constants/theme';
@@ -16,8 +17,8 @@ interface ReadingCardProps extends TouchableProps {
   reading: Reading;
   /** Shown in place of the hypothesis, in a list that spans texts. */
   textTitle?: string;
-  /** A letter that marks the card as chosen. */
-  badge?: string;
+  /** Marks the card as chosen. */
+  badge?: ReactElement;
 }
 
 export function ReadingCard({ reading, textTitle, badge, ...rest }: ReadingCardProps) {
@@ -31,7 +32,7 @@ export function ReadingCard({ reading, textTitle, badge, ...rest }: ReadingCardP
     <Touchable
       aria-label={labels.filter(Boolean).join(', ')}
       onPress={() => openReading(id)}
-      style={[surfaces.card, styles.card, badge !== undefined && styles.chosen]}
+      style={[surfaces.card, styles.card, badge && styles.chosen]}
       {...rest}
     >
       <ConfidenceRing confidence={confidence} />
@@ -55,11 +56,7 @@ export function ReadingCard({ reading, textTitle, badge, ...rest }: ReadingCardP
           {flaggedLabel && <IconCaption icon="alert-circle" tone="danger" text={flaggedLabel} />}
         </View>
       </View>
-      {badge !== undefined && (
-        <AppText variant="button" tone="accent">
-          {badge}
-        </AppText>
-      )}
+      {badge && <View>{badge}</View>}
     </Touchable>
   );
 }

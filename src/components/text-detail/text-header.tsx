@@ -53,7 +53,7 @@ export function TextHeader({ text, isCollapsed }: { text: TextSummary; isCollaps
           </FadeIn>
         ) : (
           <FadeIn key="expanded" style={styles.expanded}>
-            <AppText role="heading" variant="titleMedium" numberOfLines={3}>
+            <AppText role="heading" variant="titleMedium" numberOfLines={3} style={styles.title}>
               {text.title}
             </AppText>
             <AppText tone="textMuted" maxFontSizeMultiplier={maxFontScale.title}>
@@ -71,5 +71,7 @@ const styles = StyleSheet.create({
   content: { paddingHorizontal: space.margin, paddingVertical: space.sm },
   measuredContent: { position: 'absolute', left: 0, right: 0 },
   collapsedTitle: { textAlign: 'center' },
-  expanded: { gap: space.xxs, paddingVertical: space.xs },
+  // The padding keeps descenders inside the box that `numberOfLines` clips to.
+  title: { paddingBottom: space.xxs },
+  expanded: { paddingVertical: space.xs },
 });

@@ -11,12 +11,16 @@ interface InlineActionProps extends TouchableProps {
   icon?: IconName;
 }
 
-/** A low-emphasis text action inside a card or panel. */
+/** A low-emphasis text action inside a card or panel. Without an icon, its type marks it. */
 export function InlineAction({ label, icon, style, ...rest }: InlineActionProps) {
   return (
     <Touchable aria-label={label} style={[styles.action, style]} {...rest}>
       {icon && <Icon name={icon} size="small" />}
-      <AppText variant="caption" tone="textMuted" style={styles.label}>
+      <AppText
+        variant={icon ? 'caption' : 'captionStrong'}
+        tone={icon ? 'textMuted' : 'textPassage'}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </Touchable>

@@ -1,7 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { space } from '@/constants/theme';
+import { size, space } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useBarLayout } from '@/hooks/use-bar-layout';
 
@@ -59,7 +59,7 @@ export function StatusMessage({
 const styles = StyleSheet.create({
   container: { flexGrow: 1, justifyContent: 'center', padding: space.xxl },
   message: { alignItems: 'center', gap: space.sm },
-  text: { alignSelf: 'stretch', textAlign: 'center' },
-  title: { marginTop: space.lg },
+  text: { width: '100%', textAlign: 'center' },
+  title: { maxWidth: size.statusTitle, marginTop: space.lg },
   description: { marginBottom: space.lg },
 });

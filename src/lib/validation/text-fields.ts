@@ -22,7 +22,7 @@ export function validateTextFields(fields: TextFields): FieldErrors<keyof TextFi
   if (fields.body.length > MAX_LENGTH.body) {
     errors.body = formatLimitMessage('Text', MAX_LENGTH.body);
   } else if (!/\P{White_Space}/u.test(fields.body)) {
-    errors.body = 'Type or paste the passage';
+    errors.body = 'Enter the passage';
   }
 
   return errors;

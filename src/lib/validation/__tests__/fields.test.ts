@@ -22,12 +22,12 @@ describe('validateTextFields', () => {
   it('requires a title and a body that are not blank', () => {
     expect(validateTextFields({ title: ' ', author: ' ', body: ' \n\u00a0' })).toEqual({
       title: 'Enter a title',
-      body: 'Type or paste the passage',
+      body: 'Enter the passage',
     });
   });
 
   it('refuses a body of U+0085 line breaks, which has no paragraph', () => {
-    expect(validateTextFields({ ...TEXT, body: '\u0085' }).body).toBe('Type or paste the passage');
+    expect(validateTextFields({ ...TEXT, body: '\u0085' }).body).toBe('Enter the passage');
   });
 
   it('does not count the whitespace around a title', () => {
