@@ -1,3 +1,5 @@
+import { screen } from '@testing-library/react-native';
+
 import { fillFields, pressButton, pressButtons, pressTab, saveBody } from '../support/actions';
 import { startPan } from '../support/gestures';
 import {
