@@ -25,9 +25,13 @@ export class DraftTable {
     return this.draftsById.get(id);
   }
 
+  getAllStored(): StoredDraft[] {
+    return [...this.draftsById.values()];
+  }
+
   /** Returns the drafts that an editor can restore, the most recent first. */
   getAll(): readonly Draft[] {
-    this.mergedDrafts ??= [...this.draftsById.values()]
+    this.mergedDrafts ??= this.getAllStored()
       .filter(({ draft }) => draft.kind === 'text' || !this.readings.isUnreadable(draft.textId))
       .sort((left, right) => right.sequence - left.sequence)
       .map((storedDraft) => this.mergeEvidence(storedDraft));

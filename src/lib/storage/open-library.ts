@@ -1,6 +1,3 @@
-import { loadBody } from './body-operations';
-import { isDraftOutdated } from './draft-operations';
-import { isRecheckPending } from './evidence-recheck';
 import {
   APP_STATE_KEY,
   getReadingsKey,
@@ -9,15 +6,11 @@ import {
   isRecordKey,
   TEXTS_KEY,
 } from './keys';
+import { completePendingRechecks, loadReadings, readDrafts, restoreDraft } from './load-records';
 import { runMigrations } from './migrations';
-import {
-  appStateSchema,
-  readingCollectionSchema,
-  storedDraftSchema,
-  textCollectionSchema,
-} from './schemas';
+import { appStateSchema, textCollectionSchema } from './schemas';
 import type { StoreContext } from './store-context';
-import { parseValue, readItems, readRequiredValue } from './stored-value';
+import { readRequiredValue } from './stored-value';
 
 /** iOS reports an unreadable value as missing, so one missing key does not prove a first launch. */
 function hasLibraryKeys({ writer }: StoreContext): boolean {
@@ -35,35 +28,12 @@ async function prepareStorage(context: StoreContext): Promise<void> {
   if (!hasLibraryKeys(context)) await writer.write(TEXTS_KEY, { generation: 0, texts: [] });
 }
 
-async function loadReadings({ readings, storage, texts, writer }: StoreContext): Promise<void> {
-  const textIds = texts
-    .getAll()
-    .map((text) => text.id)
-    .filter((textId) => writer.hasKey(getReadingsKey(textId)));
-  const items = await readItems(storage, textIds.map(getReadingsKey));
-  for (const textId of textIds) {
-    const json = items.get(getReadingsKey(textId)) ?? null;
-    const collection = parseValue(json, readingCollectionSchema);
-    if (collection) {
-      readings.setCollection(textId, collection);
-    } else {
-      readings.markUnreadable(textId);
-    }
-  }
-}
-
 /** An unreadable or invalid draft stays in storage and is not offered. */
 async function loadDrafts(context: StoreContext): Promise<void> {
-  const { drafts, storage, writer } = context;
-  for (const [key, json] of await readItems(storage, writer.findKeys(isDraftKey))) {
-    const storedDraft = parseValue(json, storedDraftSchema);
-    if (!storedDraft) continue;
-    if (isDraftOutdated(context, storedDraft)) {
-      writer.markObsolete([key]);
-    } else {
-      drafts.set(storedDraft);
-    }
-  }
+  const keys = context.writer.findKeys(isDraftKey);
+  const { storedDrafts, unreadableKeys } = await readDrafts(context, keys);
+  for (const storedDraft of storedDrafts) restoreDraft(context, storedDraft);
+  context.unreadableDraftKeys = unreadableKeys;
 }
 
 function markUnreferencedKeys({ texts, writer }: StoreContext): void {
@@ -78,16 +48,15 @@ function markUnreferencedKeys({ texts, writer }: StoreContext): void {
  * Rejects only if `appState` or `texts` cannot be used, and then has loaded and removed nothing.
  */
 export async function openLibrary(context: StoreContext): Promise<void> {
-  const { storage, texts } = context;
+  const { storage, texts, writer } = context;
   await prepareStorage(context);
   const appState = await readRequiredValue(storage, APP_STATE_KEY, appStateSchema);
   texts.setCollection(await readRequiredValue(storage, TEXTS_KEY, textCollectionSchema));
   context.appState = appState;
 
-  await loadReadings(context);
+  const textsWithReadings = texts.getAll().filter(({ id }) => writer.hasKey(getReadingsKey(id)));
+  await loadReadings(context, textsWithReadings);
   await loadDrafts(context);
   markUnreferencedKeys(context);
-  for (const text of texts.getAll()) {
-    if (isRecheckPending(context, text)) await loadBody(context, text);
-  }
+  await completePendingRechecks(context, textsWithReadings);
 }

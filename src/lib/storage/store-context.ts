@@ -22,6 +22,8 @@ interface StoreDependencies {
 export interface StoreContext extends StoreDependencies {
   status: StoreStatus;
   appState: AppState;
+  /** The keys of the drafts that were unreadable or invalid when the library opened. */
+  unreadableDraftKeys: readonly string[];
   readonly writer: StorageWriter;
   readonly texts: TextTable;
   readonly readings: ReadingTable;
@@ -43,6 +45,7 @@ export function createStoreContext(dependencies: StoreDependencies): StoreContex
       passageFontSize: PASSAGE_FONT_SIZE.initial,
       hasSelectedSpan: false,
     },
+    unreadableDraftKeys: [],
     writer: new StorageWriter(dependencies.storage),
     texts: new TextTable(),
     readings,

@@ -49,6 +49,8 @@ export interface Store {
   hasUnreadableReadings: (textId: string) => boolean;
   /** The number of texts whose Readings are unreadable. */
   getUnreadableReadingsCount: () => number;
+  /** Never rejects. Reads the unreadable Readings again; those that fail again stay unreadable. */
+  reloadReadings: () => Promise<void>;
   /** Creates or updates a Reading, rechecks its evidence and removes its draft. */
   saveReading: (id: string, textId: string, fields: ReadingFields) => Promise<void>;
   deleteReading: (id: string) => Promise<void>;

@@ -10,6 +10,7 @@ import { type Migration, MIGRATIONS } from './migrations';
 import { openLibrary } from './open-library';
 import { createOperationQueue } from './operation-queue';
 import { citeEvidence, saveReading } from './reading-operations';
+import { reloadReadings } from './reload-readings';
 import { saveText } from './save-text';
 import { appStateSchema } from './schemas';
 import { createStoreContext, type StoreContext, type StoreStatus } from './store-context';
@@ -100,6 +101,7 @@ export function createStore(storage: KeyValueStorage, options: StoreOptions = {}
     getReading: (id) => readings.get(id),
     hasUnreadableReadings: (textId) => readings.isUnreadable(textId),
     getUnreadableReadingsCount: () => readings.getUnreadableCount(),
+    reloadReadings: () => ignoreFailure(runOperation(() => reloadReadings(context))),
     saveReading: (id, textId, fields) =>
       runOperation(() => saveReading(context, id, textId, fields)),
     deleteReading: (id) => runOperation(() => deleteReading(context, id)),
