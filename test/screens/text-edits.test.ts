@@ -8,9 +8,9 @@ import {
   saveBody,
   scrollToRow,
 } from '../support/actions';
-import { isInViewport } from '../support/list-layout';
+import { getViewportTop, isInViewport } from '../support/list-layout';
 import { getHighlightedText, getPassageRow } from '../support/queries';
-import { createStorage, renderApp, renderLibrary } from '../support/render-app';
+import { createStorage, relaunchApp, renderApp, renderLibrary } from '../support/render-app';
 import {
   createHarbourLibrary,
   createLibrary,
@@ -21,17 +21,51 @@ import {
 import { leaveForeground } from '../support/system-events';
 
 describe('After an edit of the body', () => {
+  const shortenedBody = createNumberedBody(200).split('\n\n').slice(40).join('\n\n');
+
   async function scrollLongText() {
-    await renderLibrary(createLibrary(createNumberedBody(200)), '/texts/harbour');
+    const storage = await renderLibrary(createLibrary(createNumberedBody(200)), '/texts/harbour');
     await scrollToRow(getPassageRow('Entry 1 '), 120);
+    return storage;
   }
 
   it('keeps the same words in view when text above them is deleted', async () => {
     await scrollLongText();
 
-    await saveBody(createNumberedBody(200).split('\n\n').slice(40).join('\n\n'));
+    await saveBody(shortenedBody);
 
     expect(isInViewport(getPassageRow('Entry 122 '))).toBe(true);
+  });
+
+  it('reopens at the same words when the edit was saved from a Library draft', async () => {
+    const firstStorage = await scrollLongText();
+    await pressButton('Edit');
+    await fillFields({ 'Passage text': shortenedBody });
+    await leaveForeground();
+    const storage = await relaunchApp(firstStorage);
+
+    await pressButtons(/^Unfinished text/, 'Save');
+    await relaunchApp(storage);
+    await pressButton(/^The Harbour/);
+
+    expect(getViewportTop(getPassageRow('Entry 121 '))).toBe(0);
+  });
+
+  it('stores the same words when the write of a scroll was pending at the save', async () => {
+    const storage = await renderLibrary(createLibrary(createNumberedBody(200)), '/texts/harbour');
+    const firstRow = getPassageRow('Entry 1 ');
+    await pressButton('Edit');
+    await fillFields({ 'Passage text': shortenedBody });
+    // The list beneath the editor scrolls, so that its delayed write follows the commit.
+    await scrollToRow(firstRow, 120);
+    expect(storage.getEntries()).not.toHaveProperty(['scrollPosition:harbour']);
+
+    await pressButton('Save');
+    await leaveForeground();
+    await relaunchApp(storage);
+    await pressButton(/^The Harbour/);
+
+    expect(getViewportTop(getPassageRow('Entry 121 '))).toBe(0);
   });
 
   it('expands the header when the body no longer scrolls', async () => {

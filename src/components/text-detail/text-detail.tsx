@@ -33,7 +33,7 @@ const ANALYSIS_PANES = {
 /** Only the visible pane is mounted; the others keep their position. */
 export function TextDetail({ text }: { text: TextSummary }) {
   const passageState = usePassage(text.id);
-  const readingPosition = useReadingPosition(text.id, passageState.passage?.body);
+  const readingPosition = useReadingPosition(text.id);
   const [segment, setSegment] = useState<(typeof SEGMENTS)[number]>('Passage');
   const [thread, setThread] = useState<Thread>('Character Web');
   const [passageTool, setPassageTool] = useState<PassageTool | null>(null);

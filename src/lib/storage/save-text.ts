@@ -6,8 +6,10 @@ import { validateTextFields } from '@/lib/validation/text-fields';
 
 import { loadBody } from './body-operations';
 import { completeRecheck } from './evidence-recheck';
+import { ignoreFailure } from './ignore-failure';
 import { getBodyKey, TEXTS_KEY } from './keys';
 import { sortTexts } from './record-order';
+import { mapScrollPosition, writeScrollPosition } from './scroll-position';
 import { assertNotDeleted, type StoreContext } from './store-context';
 import { getNextTimestamps } from './timestamps';
 
@@ -24,7 +26,8 @@ export async function saveText(
   const { texts, writer } = context;
   const { body } = fields;
   const previous = texts.get(id);
-  const isBodyChanged = !previous || body !== (await loadBody(context, previous));
+  const previousBody = previous ? await loadBody(context, previous) : null;
+  const isBodyChanged = body !== previousBody;
 
   const text: TextSummary = {
     id,
@@ -45,11 +48,13 @@ export async function saveText(
 
   texts.setCollection(collection);
   context.bodies.setBody(id, body);
+  if (previousBody !== null) mapScrollPosition(context, id, previousBody, body);
   writer.markObsolete(context.drafts.removeById(id));
   if (previous && isBodyChanged) writer.markObsolete([getBodyKey(previous)]);
   const recheckWrite = completeRecheck(context, text, body);
   context.notifyListeners();
 
   await recheckWrite;
+  if (isBodyChanged) await ignoreFailure(writeScrollPosition(context, id));
   await writer.cleanUp();
 }

@@ -29,7 +29,7 @@ export interface Store {
   /** In descending `updatedAt`. */
   getTexts: () => readonly TextSummary[];
   getText: (id: string) => TextSummary | undefined;
-  /** Creates or updates a text, rechecks its evidence and removes its draft. */
+  /** Creates or updates a text, rechecks its evidence, maps its position and removes its draft. */
   saveText: (id: string, fields: TextFields) => Promise<void>;
   deleteText: (id: string) => Promise<void>;
 
@@ -39,8 +39,10 @@ export interface Store {
   loadBody: (textId: string) => Promise<void>;
   /** A body offset, valid once the body is ready. */
   getScrollPosition: (textId: string) => number;
-  /** Never rejects, and notifies no listener. Ignored unless `getText` returns the text. */
-  saveScrollPosition: (textId: string, offset: number) => Promise<void>;
+  /** Changes memory only, and notifies no listener. Ignored unless `getText` returns the text. */
+  setScrollPosition: (textId: string, offset: number) => void;
+  /** Never rejects. Writes the position that is in memory when this operation runs. */
+  saveScrollPosition: (textId: string) => Promise<void>;
 
   /** In descending `confidence`, then descending `updatedAt`, as is `getAllReadings`. */
   getReadings: (textId: string) => readonly Reading[];

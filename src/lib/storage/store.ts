@@ -1,6 +1,6 @@
 import type { AppState } from '@/lib/records';
 
-import { getScrollPosition, loadBody, writeScrollPosition } from './body-operations';
+import { loadBody } from './body-operations';
 import { clearLibrary, clearReadings, deleteReading, deleteText } from './delete-operations';
 import { writeDraft } from './draft-operations';
 import { ignoreFailure } from './ignore-failure';
@@ -13,6 +13,7 @@ import { citeEvidence, saveReading } from './reading-operations';
 import { reloadReadings } from './reload-readings';
 import { saveText } from './save-text';
 import { appStateSchema } from './schemas';
+import { getScrollPosition, writeScrollPosition } from './scroll-position';
 import { createStoreContext, type StoreContext, type StoreStatus } from './store-context';
 import type { Store } from './store-types';
 
@@ -91,10 +92,11 @@ export function createStore(storage: KeyValueStorage, options: StoreOptions = {}
     loadBody: (textId) =>
       ignoreFailure(runOperation(() => loadBody(context, texts.getRequired(textId)))),
     getScrollPosition: (textId) => getScrollPosition(context, textId),
-    saveScrollPosition(textId, offset) {
+    setScrollPosition(textId, offset) {
       if (texts.get(textId)) context.scrollPositions.set(textId, offset);
-      return ignoreFailure(runOperation(() => writeScrollPosition(context, textId)));
     },
+    saveScrollPosition: (textId) =>
+      ignoreFailure(runOperation(() => writeScrollPosition(context, textId))),
 
     getReadings: (textId) => readings.getByText(textId),
     getAllReadings: () => readings.getAll(),

@@ -15,6 +15,7 @@ import {
   type Platform,
   RAIN,
   readBody,
+  scrollTo,
 } from './store-helpers';
 
 interface Damage {
@@ -35,7 +36,7 @@ const DAMAGES: Damage[] = [
 
 async function getIntactEntries(): Promise<Record<string, string>> {
   const { storage, store } = await openSampleLibrary();
-  await store.saveScrollPosition('text-1', 19);
+  await scrollTo(store, 'text-1', 19);
   await store.saveDraft(createReadingDraft('reading-1', 'text-1'));
   await store.saveDraft(createTextDraft('text-2'));
   return storage.getEntries();

@@ -18,6 +18,7 @@ import {
   PLATFORMS,
   RAIN,
   readLibrary,
+  scrollTo,
 } from './store-helpers';
 
 type Operation = (store: Store) => Promise<unknown>;
@@ -47,7 +48,7 @@ const ATOMIC_OPERATIONS: Record<string, Operation> = {
 /** These resolve whether or not their write succeeded. */
 const BEST_EFFORT_OPERATIONS: Record<string, Operation> = {
   saveDraft: (store) => store.saveDraft(createTextDraft('text-1', { body: 'Short.' })),
-  saveScrollPosition: (store) => store.saveScrollPosition('text-1', 30),
+  saveScrollPosition: (store) => scrollTo(store, 'text-1', 30),
   loadBody: (store) => store.loadBody('text-1'),
 };
 
@@ -55,7 +56,8 @@ const BEST_EFFORT_OPERATIONS: Record<string, Operation> = {
 async function openFullLibrary(platform: Platform) {
   const { storage, store } = await openSampleLibrary(platform);
   await store.saveText('text-3', createTextFields());
-  await store.saveScrollPosition('text-1', 19);
+  // `editBody` keeps this offset. A mapped one is not part of the commit; see scroll-position.test.
+  await scrollTo(store, 'text-1', 5);
   await store.saveDraft(createTextDraft('new-text'));
   await store.saveDraft(createTextDraft('text-1', { body: 'Long. '.repeat(300) }));
   await store.saveDraft(createReadingDraft('new-reading', 'text-1'));

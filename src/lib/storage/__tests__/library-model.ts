@@ -1,3 +1,5 @@
+import { mapOffset } from '@/lib/passage/map-offset';
+
 export interface ModelLine {
   readonly id: string;
   readonly quote: string;
@@ -40,11 +42,14 @@ export class LibraryModel {
   private draftFilters: ((draft: ModelDraft) => boolean)[] = [];
   /** The texts that were committed before the current step, which are those that can scroll. */
   private visibleTextIds: string[] = [];
+  /** The edits of the current step. A scroll in the same step precedes their commits. */
+  private edits: { textId: string; previousBody: string; body: string }[] = [];
 
   /** Starts a group of calls that are all made before the first of them settles. */
   beginStep(clockChange: number): void {
     this.time += clockChange;
     this.draftFilters = [];
+    this.edits = [];
     this.visibleTextIds = this.texts.map(({ id }) => id);
   }
 
@@ -63,12 +68,15 @@ export class LibraryModel {
   saveText(id: string, title: string, paragraphs: readonly string[]): boolean {
     const previous = this.getText(id);
     const updatedAt = this.getNextTime(previous);
+    const previousBody = previous?.paragraphs.join('\n\n') ?? '';
+    const body = paragraphs.join('\n\n');
+    this.edits.push({ textId: id, previousBody, body });
     const text = {
       id,
       title,
       paragraphs,
       updatedAt,
-      scrollPosition: previous?.scrollPosition ?? 0,
+      scrollPosition: mapOffset(previousBody, body, previous?.scrollPosition ?? 0),
     };
     this.texts = [text, ...this.texts.filter((other) => other !== previous)];
     return this.removeDrafts((draft) => draft.id === id);
@@ -143,7 +151,10 @@ export class LibraryModel {
 
   saveScrollPosition(textId: string, offset: number): boolean {
     const text = this.getText(textId);
-    if (text && this.visibleTextIds.includes(textId)) text.scrollPosition = offset;
+    if (!text || !this.visibleTextIds.includes(textId)) return true;
+    text.scrollPosition = this.edits
+      .filter((edit) => edit.textId === textId)
+      .reduce((mapped, { previousBody, body }) => mapOffset(previousBody, body, mapped), offset);
     return true;
   }
 

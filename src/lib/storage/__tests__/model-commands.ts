@@ -12,6 +12,7 @@ import {
   DOOR,
   LAMP,
   RAIN,
+  scrollTo,
 } from './store-helpers';
 
 const QUOTES = [LAMP, DOOR, RAIN];
@@ -128,7 +129,7 @@ export function createAction(model: LibraryModel, command: Command, label: strin
     discardTextDraft: [(store) => store.discardDraft(textId), () => model.discardDraft(textId)],
     discardReadingDraft: [(store) => store.discardDraft(id), () => model.discardDraft(id)],
     saveScrollPosition: [
-      (store) => store.saveScrollPosition(textId, amount),
+      (store) => scrollTo(store, textId, amount),
       () => model.saveScrollPosition(textId, amount),
     ],
   };

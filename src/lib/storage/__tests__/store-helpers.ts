@@ -84,6 +84,11 @@ export function failRemovals(storage: MemoryStorage): void {
   storage.failCalls(({ method }) => method === 'multiRemove');
 }
 
+export function scrollTo(store: Store, textId: string, offset: number): Promise<void> {
+  store.setScrollPosition(textId, offset);
+  return store.saveScrollPosition(textId);
+}
+
 export async function readBody(store: Store, textId: string): Promise<string | null> {
   await store.loadBody(textId);
   const state = store.getBodyState(textId);
