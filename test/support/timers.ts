@@ -1,5 +1,7 @@
 import { act } from '@testing-library/react-native';
 
+import { assertNoStrayText } from './stray-text';
+
 const FRAME_MS = 16;
 const IDLE_FRAME_COUNT = 4;
 
@@ -7,9 +9,10 @@ export async function advanceTime(durationMs: number): Promise<void> {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
-/** Renders a few frames, in which storage calls, navigation and list layout complete. */
+/** Renders a few frames, in which storage calls, navigation and list layout complete, and checks the result. */
 export async function waitUntilIdle(): Promise<void> {
   for (let frame = 0; frame < IDLE_FRAME_COUNT; frame++) {
     await advanceTime(FRAME_MS);
   }
+  assertNoStrayText();
 }

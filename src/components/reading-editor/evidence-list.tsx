@@ -91,7 +91,6 @@ export function EvidenceList({
 
   return (
     <FadedViewport>
-      {' '}
       <DraggableFlatList
         ref={listRef}
         data={[...evidence]}
