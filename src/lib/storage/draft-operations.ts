@@ -6,6 +6,9 @@ import { getDraftKey } from './keys';
 import type { StoreContext } from './store-context';
 import type { StoredDraft } from './stored-records';
 
+/** Differs from every real `generation`, so the next open finds the draft outdated. */
+const DISCARDED_GENERATION = -1;
+
 function getBaseUpdatedAt({ texts, readings }: StoreContext, draft: Draft): string | null {
   const updatedAt =
     draft.kind === 'text' ? texts.get(draft.id)?.updatedAt : readings.get(draft.id)?.editedAt;
@@ -47,4 +50,28 @@ export async function writeDraft(context: StoreContext, write: DraftWrite): Prom
   drafts.set(storedDraft);
   context.notifyListeners();
   await context.writer.write(getDraftKey(draft.kind, draft.id), storedDraft);
+}
+
+/** Removes the stored draft of the record `id`, or else overwrites it with an empty, outdated one. */
+export function removeStoredDraft({ writer }: StoreContext, id: string): Promise<void> {
+  const emptyDrafts: Draft[] = [
+    { kind: 'text', id, fields: { title: '', author: '', body: '' } },
+    {
+      kind: 'reading',
+      id,
+      textId: '',
+      fields: { title: '', hypothesis: '', confidence: null, evidence: [], pendingQuote: '' },
+    },
+  ];
+  for (const draft of emptyDrafts) {
+    const tombstone: StoredDraft = {
+      draft,
+      generation: DISCARDED_GENERATION,
+      sequence: 0,
+      baseUpdatedAt: null,
+      baseEvidenceIds: [],
+    };
+    writer.markObsoleteWithTombstone(getDraftKey(draft.kind, id), tombstone);
+  }
+  return writer.removeObsoleteKeys();
 }

@@ -13,6 +13,8 @@ export class StorageWriter {
   private storedKeys = new Set<string>();
   /** Keys that nothing references. Each stays here until its removal has succeeded. */
   private readonly obsoleteKeys = new Set<string>();
+  /** The values that overwrite obsolete keys whose removal fails. */
+  private readonly tombstonesByKey = new Map<string, unknown>();
 
   constructor(storage: KeyValueStorage) {
     this.storage = storage;
@@ -33,7 +35,7 @@ export class StorageWriter {
   async write(key: string, value: unknown): Promise<void> {
     this.storedKeys.add(key);
     await writeValue(this.storage, key, value);
-    this.obsoleteKeys.delete(key);
+    this.unmarkObsolete(key);
   }
 
   /** Writes the commit of a delete, giving up the reserved space if storage is full. */
@@ -53,7 +55,7 @@ export class StorageWriter {
     await this.storage.multiRemove(keys);
     for (const key of keys) {
       this.storedKeys.delete(key);
-      this.obsoleteKeys.delete(key);
+      this.unmarkObsolete(key);
     }
   }
 
@@ -63,8 +65,19 @@ export class StorageWriter {
     }
   }
 
-  removeObsoleteKeys(): Promise<void> {
-    return this.removeKeys([...this.obsoleteKeys]);
+  /** Like `markObsolete`, but `tombstone` overwrites the value of `key` if its removal fails. */
+  markObsoleteWithTombstone(key: string, tombstone: unknown): void {
+    this.markObsolete([key]);
+    if (this.obsoleteKeys.has(key)) this.tombstonesByKey.set(key, tombstone);
+  }
+
+  async removeObsoleteKeys(): Promise<void> {
+    try {
+      await this.removeKeys([...this.obsoleteKeys]);
+    } catch (error) {
+      await ignoreFailure(this.writeTombstones());
+      throw error;
+    }
   }
 
   /** Removes the obsolete keys, then restores the reserved space. Never rejects. */
@@ -73,6 +86,18 @@ export class StorageWriter {
     for (const byteCount of RESERVED_BYTE_COUNTS) {
       if (this.hasKey(RESERVED_SPACE_KEY)) return;
       await ignoreFailure(this.reserveSpace(byteCount));
+    }
+  }
+
+  private unmarkObsolete(key: string): void {
+    this.obsoleteKeys.delete(key);
+    this.tombstonesByKey.delete(key);
+  }
+
+  private async writeTombstones(): Promise<void> {
+    for (const [key, tombstone] of this.tombstonesByKey) {
+      await writeValue(this.storage, key, tombstone);
+      this.tombstonesByKey.delete(key);
     }
   }
 

@@ -2,7 +2,7 @@ import type { AppState } from '@/lib/records';
 
 import { loadBody } from './body-operations';
 import { clearLibrary, clearReadings, deleteReading, deleteText } from './delete-operations';
-import { writeDraft } from './draft-operations';
+import { removeStoredDraft, writeDraft } from './draft-operations';
 import { ignoreFailure } from './ignore-failure';
 import type { KeyValueStorage } from './key-value-storage';
 import { APP_STATE_KEY } from './keys';
@@ -121,14 +121,9 @@ export function createStore(storage: KeyValueStorage, options: StoreOptions = {}
       return ignoreFailure(runOperation(() => writeDraft(context, write)));
     },
     discardDraft(id) {
-      const keys = drafts.removeById(id);
+      drafts.removeById(id);
       notifyListeners();
-      return ignoreFailure(
-        runOperation(() => {
-          writer.markObsolete(keys);
-          return writer.removeObsoleteKeys();
-        }),
-      );
+      return ignoreFailure(runOperation(() => removeStoredDraft(context, id)));
     },
   };
 }
