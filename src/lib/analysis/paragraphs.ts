@@ -1,7 +1,8 @@
 import { hasClass, LETTER, UPPERCASE } from '../text/character-classes';
-import { findClass, trimSpan } from '../text/scan';
+import { findClass } from '../text/scan';
 import type { Span } from '../text/span';
-import { splitLines } from './lines';
+import { findTrimmedLines } from './lines';
+import { splitBetween } from './split-between';
 
 export interface ParagraphRange extends Span {
   readonly isVerse: boolean;
@@ -21,31 +22,15 @@ export function areLinesCapitalized(body: string, lines: readonly Span[]): boole
   });
 }
 
-/** Returns the trimmed lines of `body`, in groups that blank lines separate. */
-function groupLines(body: string): Span[][] {
-  const groups: Span[][] = [];
-  let group: Span[] | null = null;
-  for (const line of splitLines(body)) {
-    const trimmedLine = trimSpan(body, line);
-    if (trimmedLine.start === trimmedLine.end) {
-      group = null;
-    } else if (group) {
-      group.push(trimmedLine);
-    } else {
-      group = [trimmedLine];
-      groups.push(group);
-    }
-  }
-  return groups;
-}
-
-/** Splits `body` at blank lines, or at every line break if no blank line lies inside the text. */
-export function splitParagraphs(body: string): ParagraphSplit {
-  const groups = groupLines(body);
-  const [firstGroup = []] = groups;
-  const hasLineParagraphs = groups.length === 1 && firstGroup.length > 1;
+/**
+ * Splits `body` at blank lines, or at every line break if no blank line lies inside the text. A
+ * caller that already has the `bodyLines` passes them to save a scan.
+ */
+export function splitParagraphs(body: string, bodyLines = findTrimmedLines(body)): ParagraphSplit {
+  const groups = splitBetween(bodyLines, (_, next) => next.isAfterBlankLine);
+  const hasLineParagraphs = groups.length === 1 && bodyLines.length > 1;
   const paragraphs = hasLineParagraphs
-    ? firstGroup.map(({ start, end }) => ({ start, end, isVerse: false }))
+    ? bodyLines.map(({ start, end }) => ({ start, end, isVerse: false }))
     : groups.map((lines) => ({
         start: lines[0]!.start,
         end: lines[lines.length - 1]!.end,

@@ -1,6 +1,5 @@
-import { splitLines } from '../analysis/lines';
+import { findTrimmedLines, type TrimmedLine } from '../analysis/lines';
 import { areLinesCapitalized, type ParagraphRange, splitParagraphs } from '../analysis/paragraphs';
-import { trimSpan } from '../text/scan';
 import type { Span } from '../text/span';
 import { splitLine } from './split-line';
 
@@ -24,32 +23,24 @@ export interface Passage {
   readonly rows: PassageRow[];
 }
 
-interface IndentedLine extends Span {
-  readonly columnCount: number;
-}
-
 const TAB_COLUMNS = 4;
 
-/** Returns the trimmed lines of `body` that are not blank. */
-function findIndentedLines(body: string): IndentedLine[] {
-  const lines: IndentedLine[] = [];
-  for (const line of splitLines(body)) {
-    const { start, end } = trimSpan(body, line);
-    if (start === end) continue;
-    let columnCount = 0;
-    for (let index = line.start; index < start; index++) {
-      columnCount += body[index] === '\t' ? TAB_COLUMNS : 1;
-    }
-    lines.push({ start, end, columnCount });
+function countIndentColumns(body: string, line: TrimmedLine): number {
+  let columnCount = 0;
+  for (let index = line.indentStart; index < line.start; index++) {
+    columnCount += body[index] === '\t' ? TAB_COLUMNS : 1;
   }
-  return lines;
+  return columnCount;
 }
 
 /** Splits `body` into the rows of a virtualized list, without scanning its words. */
 export function buildPassage(body: string): Passage {
-  const { paragraphs, hasLineParagraphs } = splitParagraphs(body);
-  const lines = findIndentedLines(body);
-  const minColumnCount = lines.reduce((min, line) => Math.min(min, line.columnCount), Infinity);
+  const lines = findTrimmedLines(body);
+  const { paragraphs, hasLineParagraphs } = splitParagraphs(body, lines);
+  const minIndent = lines.reduce(
+    (min, line) => Math.min(min, countIndentColumns(body, line)),
+    Infinity,
+  );
   const isPoem = hasLineParagraphs && areLinesCapitalized(body, lines);
 
   const rows: PassageRow[] = [];
@@ -59,6 +50,7 @@ export function buildPassage(body: string): Passage {
     if (line.start >= paragraphs[paragraphIndex]!.end) paragraphIndex++;
     const paragraph = paragraphs[paragraphIndex]!;
     lineNumber = paragraph.isVerse ? lineNumber + 1 : 0;
+    const indent = countIndentColumns(body, line) - minIndent;
     for (const { start, end } of splitLine(body, line)) {
       rows.push({
         start,
@@ -68,7 +60,7 @@ export function buildPassage(body: string): Passage {
         isParagraphEnd: end === paragraph.end,
         isLineEnd: end === line.end,
         isVerse: paragraph.isVerse || isPoem,
-        indent: line.columnCount - minColumnCount,
+        indent,
         lineNumber: paragraph.isVerse && start === line.start ? lineNumber : null,
       });
     }

@@ -29,6 +29,8 @@ function findRowEnd(body: string, start: number): number {
  * possible, else at whitespace, else between graphemes.
  */
 export function splitLine(body: string, line: Span): Span[] {
+  if (line.end - line.start <= MAX_ROW_LENGTH) return [line];
+
   const rows: Span[] = [];
   let { start } = line;
   while (line.end - start > MAX_ROW_LENGTH) {

@@ -24,6 +24,9 @@ function endsMidPhrase(body: string, line: SourceLine): boolean {
 
 /** Returns the width in columns at which `lines` are wrapped, or null if they do not look it. */
 export function measureWrapWidth(body: string, lines: readonly SourceLine[]): number | null {
+  // A long list of short lines needs no sort.
+  if (lines.every(({ columnCount }) => columnCount < WIDTH.min)) return null;
+
   const innerLines = lines.filter(isInnerLine);
   const columnCounts = innerLines.map(({ columnCount }) => columnCount);
   const width = getPercentile(columnCounts, WIDTH_PERCENTILE);

@@ -1,4 +1,5 @@
 import { areLinesCapitalized } from '../analysis/paragraphs';
+import { splitBetween } from '../analysis/split-between';
 import { measureWrapWidth } from './detect-wrapping';
 import { getPercentile, isFullLine, isInnerLine, type SourceLine } from './source-lines';
 
@@ -17,16 +18,6 @@ const MAX_UNMARKED_FRACTION = 0.2;
 /** A line is short if it has more room for the next word than all but this fraction of full lines. */
 const SHORT_LINE_PERCENTILE = 0.03;
 
-/** Splits `items` after each one for which `isLast` holds. */
-function splitAfter<Item>(items: readonly Item[], isLast: (item: Item, next: Item) => boolean) {
-  const groups: Item[][] = [];
-  items.forEach((item, index) => {
-    if (index === 0 || isLast(items[index - 1]!, item)) groups.push([]);
-    groups[groups.length - 1]!.push(item);
-  });
-  return groups;
-}
-
 /** Returns false where blank lines are absent or only mark page breaks. */
 function doBlankLinesEndParagraphs(lines: readonly SourceLine[], width: number): boolean {
   if (!lines.slice(0, -1).some((line) => line.isBeforeBlankLine)) return false;
@@ -42,7 +33,7 @@ function doBlankLinesEndParagraphs(lines: readonly SourceLine[], width: number):
 }
 
 function splitAtBlankLines(lines: readonly SourceLine[], width: number): SourceLine[][] {
-  return splitAfter(lines, (line) => {
+  return splitBetween(lines, (line) => {
     const isPageBreak = !line.endsSentence && line.isBeforeLowercase && isFullLine(line, width);
     return line.isBeforeBlankLine && !isPageBreak;
   });
@@ -54,7 +45,7 @@ function splitAtShortLines(lines: readonly SourceLine[], width: number): SourceL
     fullLines.map((line) => line.extendedColumnCount),
     SHORT_LINE_PERCENTILE,
   );
-  return splitAfter(lines, (line) => {
+  return splitBetween(lines, (line) => {
     const isFull = isFullLine(line, width);
     if (line.endsSentence) return !isFull || line.extendedColumnCount < minFullColumnCount;
     // A heading or a line of verse is short, and no sentence runs on from it.
@@ -64,7 +55,7 @@ function splitAtShortLines(lines: readonly SourceLine[], width: number): SourceL
 
 /** Without blank lines, a stanza shows as a run of short lines that mostly end no sentence. */
 function mergeStanzas(groups: readonly SourceLine[][]): SourceLine[][] {
-  const runs = splitAfter(
+  const runs = splitBetween(
     groups,
     (group, next) => group.length > 1 || next.length > 1 || group[0]!.isBeforeBlankLine,
   );

@@ -60,17 +60,18 @@ export function joinLines(body: string): string {
   let copiedEnd = 0;
 
   for (const { lines, isProse } of groupParagraphs(body, readSourceLines(body), width)) {
-    lines.forEach((line, index) => {
-      const next = lines[index + 1];
-      if (index === 0 || !isProse) parts.push(body.slice(copiedEnd, line.start));
-      parts.push(
-        isProse && next
-          ? formatJoinedLine(body, line, next, hasWord)
-          : body.slice(line.start, line.end),
-      );
-      if (!next && !line.isBeforeBlankLine) parts.push(lineBreak);
-      copiedEnd = line.end;
-    });
+    const joinCount = isProse ? lines.length - 1 : 0;
+    for (let index = 0; index < joinCount; index++) {
+      const line = lines[index]!;
+      const next = lines[index + 1]!;
+      parts.push(body.slice(copiedEnd, line.start), formatJoinedLine(body, line, next, hasWord));
+      copiedEnd = next.start;
+    }
+    const lastLine = lines[lines.length - 1]!;
+    if (!lastLine.isBeforeBlankLine) {
+      parts.push(body.slice(copiedEnd, lastLine.end), lineBreak);
+      copiedEnd = lastLine.end;
+    }
   }
   return parts.join('') + body.slice(copiedEnd);
 }

@@ -1,4 +1,4 @@
-import { splitLines } from '../analysis/lines';
+import { findTrimmedLines } from '../analysis/lines';
 import {
   ALPHANUMERIC,
   hasClass,
@@ -6,7 +6,7 @@ import {
   TERMINATOR,
   WHITESPACE,
 } from '../text/character-classes';
-import { findClass, trimSpan } from '../text/scan';
+import { findClass } from '../text/scan';
 import type { Span } from '../text/span';
 
 /** A trimmed line that is not blank, with what tells a wrap after it from a deliberate break. */
@@ -44,21 +44,18 @@ function startsWithLowercase(body: string, { start, end }: Span): boolean {
 }
 
 export function readSourceLines(body: string): SourceLine[] {
-  const lines: { span: Span; lineIndex: number; columnCount: number }[] = [];
-  splitLines(body).forEach((line, lineIndex) => {
-    const span = trimSpan(body, line);
-    if (span.start < span.end) lines.push({ span, lineIndex, columnCount: span.end - line.start });
-  });
-  return lines.map(({ span, lineIndex, columnCount }, index) => {
+  const lines = findTrimmedLines(body);
+  return lines.map((line, index) => {
     const next = lines[index + 1];
+    const columnCount = line.end - line.indentStart;
     return {
-      start: span.start,
-      end: span.end,
+      start: line.start,
+      end: line.end,
       columnCount,
-      extendedColumnCount: columnCount + (next ? 1 + getFirstWordLength(body, next.span) : 0),
-      endsSentence: endsWithTerminator(body, span),
-      isBeforeLowercase: next !== undefined && startsWithLowercase(body, next.span),
-      isBeforeBlankLine: next?.lineIndex !== lineIndex + 1,
+      extendedColumnCount: columnCount + (next ? 1 + getFirstWordLength(body, next) : 0),
+      endsSentence: endsWithTerminator(body, line),
+      isBeforeLowercase: next !== undefined && startsWithLowercase(body, next),
+      isBeforeBlankLine: next?.isAfterBlankLine ?? true,
     };
   });
 }
