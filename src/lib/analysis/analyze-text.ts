@@ -10,7 +10,7 @@ import { scanWords } from './words';
 /** Computes every count of Insights and Threads, by the rules in docs/counting-rules.md. */
 export function analyzeText(body: string): Analysis {
   const { paragraphs: ranges, hasLineParagraphs } = splitParagraphs(body);
-  const { addWord, spellings, capitalizedWords } = createSpellingCollector(body);
+  const { addWord, groupSpellings, capitalizedWords } = createSpellingCollector(body);
   const sentences: Sentence[] = [];
 
   const paragraphs = ranges.map((range, paragraphIndex): Paragraph => {
@@ -35,7 +35,7 @@ export function analyzeText(body: string): Analysis {
     sentences,
     tensions: sentences.filter(({ words }) => isTension(words)),
     silences: paragraphs.filter(({ words }) => isSilence(words)),
-    echoes: findEchoes(spellings),
+    echoes: findEchoes(groupSpellings()),
     names: findNames({ body, paragraphs, sentences }, capitalizedWords),
   };
 }

@@ -1,4 +1,3 @@
-import { groupBy } from './group-by';
 import { hasLetterCount } from './normal-form';
 import { sortByCount } from './sort-by-count';
 import { ECHO_MIN_LETTERS, ECHO_MIN_OCCURRENCES } from './thresholds';
@@ -6,9 +5,9 @@ import type { Echo, Spelling } from './types';
 import { isFunctionWord } from './word-lists';
 
 /** Returns the words of five or more letters that occur three or more times, commonest first. */
-export function findEchoes(allSpellings: readonly Spelling[]): Echo[] {
+export function findEchoes(spellingsByEchoWord: ReadonlyMap<string, readonly Spelling[]>): Echo[] {
   const echoes: Echo[] = [];
-  groupBy(allSpellings, ({ echoWord }) => echoWord).forEach((spellings, word) => {
+  spellingsByEchoWord.forEach((spellings, word) => {
     let count = 0;
     for (const { starts } of spellings) count += starts.length;
     if (count < ECHO_MIN_OCCURRENCES || !hasLetterCount(word, ECHO_MIN_LETTERS)) return;

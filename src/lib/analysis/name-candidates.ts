@@ -12,6 +12,7 @@ import type { Span } from '../text/span';
 import type { CapitalizedWord } from './spellings';
 import { isTitlePeriod } from './titles';
 import type { Paragraph, Sentence } from './types';
+import { ABBREVIATED_TITLES } from './word-lists';
 
 export interface TextStructure {
   readonly body: string;
@@ -66,7 +67,10 @@ export function findCandidates(
     while (sentences[sentenceIndex]!.end <= word.start) sentenceIndex++;
     const sentence = sentences[sentenceIndex]!;
     const { token } = word;
-    const isTitle = isTitlePeriod(body, paragraphs[sentence.paragraphIndex]!, word.end);
+    // The lookup saves `isTitlePeriod` from reading the word again.
+    const isTitle =
+      ABBREVIATED_TITLES.has(token.lowercaseText) &&
+      isTitlePeriod(body, paragraphs[sentence.paragraphIndex]!, word.end);
     if (token.isTitleOnly && !isTitle) continue;
 
     const { start, end } = getTokenSpan(body, word);

@@ -5,6 +5,7 @@ import { groupBy } from './group-by';
 import { type Candidate, findCandidates, type TextStructure } from './name-candidates';
 import { sortByCount } from './sort-by-count';
 import type { CapitalizedWord } from './spellings';
+import { splitBetween } from './split-between';
 import type { Name } from './types';
 
 /** Consecutive candidates that form one possible mention. */
@@ -30,23 +31,16 @@ function createRun(candidates: readonly Candidate[], isMidSentence: boolean): Ru
 /** A possessive ending lies outside the span of `previous`, so it ends the run like a comma. */
 function canJoin(body: string, previous: Candidate, next: Candidate): boolean {
   if (next.isAtStartPosition && !previous.isTitle) return false;
+  // Most gaps hold a word or punctuation, which is quick to rule out.
+  if (skipForward(body, previous.end, next.start, WHITESPACE | FORMAT) < next.start) return false;
   const gap = trimSpan(body, { start: previous.end, end: next.start }, FORMAT);
   return skipForward(body, gap.start, gap.end, WHITESPACE) === gap.end;
 }
 
 function joinRuns(body: string, candidates: readonly Candidate[]): Run[] {
-  const runs: Run[] = [];
-  let group: Candidate[] = [];
-  candidates.forEach((candidate, index) => {
-    group.push(candidate);
-    const next = candidates[index + 1];
-    if (next && canJoin(body, candidate, next)) return;
-    if (!group.every(({ isTitle }) => isTitle)) {
-      runs.push(createRun(group, !group[0]!.isAtStartPosition));
-    }
-    group = [];
-  });
-  return runs;
+  return splitBetween(candidates, (previous, next) => !canJoin(body, previous, next))
+    .filter((group) => !group.every(({ isTitle }) => isTitle))
+    .map((group) => createRun(group, !group[0]!.isAtStartPosition));
 }
 
 /** Turns "Suddenly Anna" into a mid-sentence "Anna", if "Anna" is a run elsewhere. */

@@ -35,7 +35,12 @@ export function removeAccents(word: string): string {
 export function hasLetterCount(word: string, minCount: number): boolean {
   let count = 0;
   for (let index = 0; index < word.length && count < minCount; index++) {
-    if (hasClass(word, index, LETTER) && !isLowSurrogate(word.charCodeAt(index))) count++;
+    // As in `scanWords`, comparing with a to z is faster than reading the table.
+    const character = word[index]!;
+    const isLetter =
+      (character >= 'a' && character <= 'z') ||
+      (hasClass(word, index, LETTER) && !isLowSurrogate(word.charCodeAt(index)));
+    if (isLetter) count++;
   }
   return count >= minCount;
 }
