@@ -111,6 +111,20 @@ describe.each(PLATFORMS)('full storage on %s', (platform) => {
     await expect(store.saveText('new', createTextFields())).resolves.toBeUndefined();
   });
 
+  it.each<[string, (store: Store) => Promise<void>]>([
+    ['saveText', (store) => store.saveText('new', createTextFields())],
+    ['clearReadings', (store) => store.clearReadings()],
+  ])('reserves space after %s when the open could not', async (_, operation) => {
+    const storage = createMemoryStorage({}, platform);
+    storage.setCapacity(5_000);
+    const store = await openStore(storage);
+    storage.setCapacity(Infinity);
+
+    await operation(store);
+
+    expect(getKeys(storage)).toContain('reservedSpace');
+  });
+
   it('deletes when there never was room for the whole reserved space', async () => {
     const storage = createMemoryStorage({}, platform);
     storage.setCapacity(100_000);

@@ -164,6 +164,27 @@ describe('removing a draft', () => {
     },
   );
 
+  it.each([
+    ...createCases(deleteText, [createReadingDraft('reading-3', 'text-2')]),
+    ...createCases(clearReadings, [NEW_TEXT]),
+  ])('does not cancel the write of an unrelated draft: $name', async ({ remove, draft }) => {
+    const { store } = await openSampleLibrary();
+
+    await Promise.all([remove(store, draft), store.saveDraft(draft)]);
+
+    expect(store.getDrafts()).toEqual([draft]);
+  });
+
+  it('keeps the draft of a Reading when clearReadings fails', async () => {
+    const { storage, store } = await openSampleLibrary();
+    await store.saveDraft(EDITED_READING);
+    failRemovals(storage);
+
+    await expect(store.clearReadings()).rejects.toThrow();
+
+    expect(store.getDrafts()).toEqual([EDITED_READING]);
+  });
+
   it('does not offer the leftover draft of a saved text after that text is deleted', async () => {
     const { storage, store } = await openSampleLibrary();
     await store.saveDraft(NEW_TEXT);
@@ -252,6 +273,18 @@ describe.each(PLATFORMS)('discardDraft while %s refuses every removal', (platfor
     await openStore(storage);
 
     expect(getKeys(storage).filter((key) => key.includes('Draft:'))).toEqual([]);
+  });
+
+  it('overwrites the stored key only, and once', async () => {
+    const { storage, store } = await openWithDraft(NEW_TEXT);
+    const callCount = storage.getCalls().length;
+
+    await store.discardDraft('new');
+
+    const calls = storage.getCalls().slice(callCount);
+    expect(calls.filter(({ method }) => method === 'setItem')).toEqual([
+      { method: 'setItem', keys: ['textDraft:new'] },
+    ]);
   });
 
   it('retries a failed overwrite with the next operation', async () => {

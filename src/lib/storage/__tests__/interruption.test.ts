@@ -10,6 +10,7 @@ import {
   createReadingFields,
   createTextDraft,
   createTextFields,
+  delayWrites,
   findUnreferencedKeys,
   type MemoryStorage,
   openSampleLibrary,
@@ -166,6 +167,14 @@ describe('an open after an unfinished save', () => {
       { found: false },
       { found: true, paragraphIndex: 0 },
     ]);
+  });
+
+  it('resolves after the write of the rechecked evidence', async () => {
+    const storage = createMemoryStorage(await getUnfinishedSaveEntries());
+
+    await openStore(delayWrites(storage));
+
+    expect(storage.getEntries()['readings:text-1']).toContain('"bodyRevision":2');
   });
 
   it('rechecks the evidence once an unreadable body can be read', async () => {

@@ -74,6 +74,22 @@ describe('open', () => {
     expect(getIds(store.getTexts()).sort()).toEqual(['text-1', 'text-2', 'text-3']);
   });
 
+  it('does not take an empty library without appState for a first launch', async () => {
+    const entries = { texts: '{"generation":3,"texts":[]}' };
+    const storage = createMemoryStorage(entries);
+
+    expect((await openStore(storage)).getStatus()).toBe('failed');
+    expect(storage.getEntries()).toEqual(entries);
+  });
+
+  it('does not overwrite a newer appState whose library has other keys', async () => {
+    const entries = { appState: '{"schemaVersion":2}', library: '[]' };
+    const storage = createMemoryStorage(entries);
+
+    expect((await openStore(storage)).getStatus()).toBe('failed');
+    expect(storage.getEntries()).toEqual(entries);
+  });
+
   it('keeps keys that another library owns', async () => {
     const storage = createMemoryStorage({ 'devtools:layout': '1' });
 

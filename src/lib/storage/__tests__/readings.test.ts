@@ -82,6 +82,14 @@ describe('saveReading', () => {
     expect(getIds(store.getAllReadings())).toEqual(['reading-3', 'reading-2', 'reading-1']);
   });
 
+  it('sorts a saved Reading below one of higher confidence', async () => {
+    const { store } = await openSampleLibrary();
+
+    await store.saveReading('new', 'text-1', createReadingFields({ confidence: 40 }));
+
+    expect(getIds(store.getReadings('text-1'))).toEqual(['reading-1', 'new', 'reading-2']);
+  });
+
   it('commits with one setItem', async () => {
     const { storage, store } = await openSampleLibrary();
     await store.loadBody('text-1');
@@ -158,6 +166,41 @@ describe('addEvidence', () => {
     const { store } = await openSampleLibrary();
 
     expect(await store.addEvidence('reading-1', createLine('lamp', RAIN))).toBe('duplicate');
+  });
+
+  it('rechecks a line that predates an edit of the text', async () => {
+    const { store } = await openSampleLibrary();
+    await store.saveText('text-2', createTextFields({ body: BODY_WITHOUT_LAMP }));
+
+    await store.addEvidence('reading-3', createLine('lamp', LAMP));
+
+    expect(store.getReading('reading-3')?.evidence).toMatchObject([{ found: false }]);
+  });
+
+  it('rechecks a line that was added while the body was unreadable, once it is read', async () => {
+    const { storage, store } = await openSampleLibrary();
+    storage.failReads();
+    await store.addEvidence('reading-3', createLine('absent', 'Absent.', 'Absent.'));
+    storage.clearFailures();
+
+    await store.loadBody('text-2');
+
+    expect(store.getReading('reading-3')?.evidence).toMatchObject([{ found: false }]);
+  });
+
+  it('adds a flagged line at the offsets of a line that the Reading has', async () => {
+    const { store } = await openSampleLibrary();
+    const quote = 'The fire was lit.';
+
+    expect(await store.addEvidence('reading-1', createLine('fire', quote, quote))).toBe('added');
+  });
+
+  it('rejects an empty quote', async () => {
+    const { store } = await openSampleLibrary();
+
+    await expect(store.addEvidence('reading-1', createLine('empty', ''))).rejects.toThrow(
+      'quote length is 0',
+    );
   });
 
   it('accepts a quote of 1,000 characters and rejects one of 1,001', async () => {

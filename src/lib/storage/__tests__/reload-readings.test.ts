@@ -118,19 +118,22 @@ describe.each(PLATFORMS)('reloadReadings on %s', (platform) => {
     expect(getKeys(storage)).not.toContain('readingDraft:reading-1');
   });
 
-  it.each([createReadingDraft('new', 'text-1'), createTextDraft('text-2')])(
-    'does not restore a $kind draft whose discard is queued behind it',
-    async (draft) => {
-      const { storage, store: previousStore } = await openSampleLibrary(platform);
-      await previousStore.saveDraft(createTextDraft('text-2'));
-      const store = await openWithUnreadableKeys(storage, [READINGS_KEY, 'textDraft:text-2']);
-      await store.saveDraft(draft);
+  it.each([
+    createReadingDraft('new', 'text-1'),
+    createReadingDraft('reading-3', 'text-2'),
+    createTextDraft('text-2'),
+  ])('does not restore the draft $id whose discard is queued behind it', async (draft) => {
+    const { storage, store: previousStore } = await openSampleLibrary(platform);
+    await previousStore.saveDraft(createReadingDraft('reading-3', 'text-2'));
+    await previousStore.saveDraft(createTextDraft('text-2'));
+    const draftKeys = ['readingDraft:reading-3', 'textDraft:text-2'];
+    const store = await openWithUnreadableKeys(storage, [READINGS_KEY, ...draftKeys]);
+    await store.saveDraft(draft);
 
-      await Promise.all([store.reloadReadings(), store.discardDraft(draft.id)]);
+    await Promise.all([store.reloadReadings(), store.discardDraft(draft.id)]);
 
-      expect(store.getDrafts()).toEqual([]);
-    },
-  );
+    expect(store.getDrafts()).toEqual([]);
+  });
 
   it.each<[string, (storage: MemoryStorage) => unknown]>([
     ['unreadable', (storage) => storage.makeUnreadable(READINGS_KEY)],

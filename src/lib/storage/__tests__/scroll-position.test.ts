@@ -74,6 +74,15 @@ describe('the scroll position', () => {
     expect(store.getScrollPosition('text-1')).toBe(BODY.length);
   });
 
+  it('writes nothing after the delete of its text', async () => {
+    const { storage, store } = await openSampleLibrary();
+    await store.deleteText('text-1');
+
+    await scrollTo(store, 'text-1', 5);
+
+    expect(getKeys(storage)).not.toContain('scrollPosition:text-1');
+  });
+
   it('writes nothing behind the delete of its text', async () => {
     const { storage, store } = await openSampleLibrary();
 

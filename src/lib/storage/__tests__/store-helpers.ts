@@ -84,6 +84,17 @@ export function failRemovals(storage: MemoryStorage): void {
   storage.failCalls(({ method }) => method === 'multiRemove');
 }
 
+/** Returns `storage` with a `setItem` that takes effect in a later task, as on a phone. */
+export function delayWrites(storage: MemoryStorage): MemoryStorage {
+  return {
+    ...storage,
+    async setItem(key, value) {
+      await new Promise((resolve) => setTimeout(resolve));
+      await storage.setItem(key, value);
+    },
+  };
+}
+
 export function scrollTo(store: Store, textId: string, offset: number): Promise<void> {
   store.setScrollPosition(textId, offset);
   return store.saveScrollPosition(textId);

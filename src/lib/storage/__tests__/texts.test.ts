@@ -6,6 +6,7 @@ import {
   BODY_WITHOUT_LAMP,
   createMemoryStorage,
   createTextFields,
+  delayWrites,
   getIds,
   getKeys,
   NOW,
@@ -79,6 +80,16 @@ describe('saveText', () => {
     expect(store.getText('text-1')?.bodyRevision).toBe(1);
   });
 
+  it('does not write the body when only the title changes', async () => {
+    const { storage, store } = await openSampleLibrary();
+    await store.loadBody('text-1');
+    const callCount = storage.getCalls().length;
+
+    await store.saveText('text-1', createTextFields({ title: 'Renamed' }));
+
+    expect(storage.getCalls().slice(callCount)).toEqual([{ method: 'setItem', keys: ['texts'] }]);
+  });
+
   it('publishes the summary, body and evidence flags in one notification', async () => {
     const { store } = await openSampleLibrary();
     await store.loadBody('text-1');
@@ -102,6 +113,15 @@ describe('saveText', () => {
     await store.saveText('text-1', createTextFields({ body: BODY_WITHOUT_LAMP }));
 
     expect((await openStore(storage)).getBodyState('text-1').status).toBe('loading');
+  });
+
+  it('resolves after the write of the rechecked evidence', async () => {
+    const { storage } = await openSampleLibrary();
+    const store = await openStore(delayWrites(storage));
+
+    await store.saveText('text-1', createTextFields({ body: BODY_WITHOUT_LAMP }));
+
+    expect(storage.getEntries()['readings:text-1']).toContain('"bodyRevision":2');
   });
 
   it('clears a flag when the words are restored', async () => {
