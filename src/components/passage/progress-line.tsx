@@ -10,6 +10,7 @@ import { formatParagraphNumber } from '@/lib/format/format-location';
 import type { Passage } from '@/lib/passage/build-passage';
 import { getRowPosition } from '@/lib/passage/row-position';
 
+import { Adjustable } from '../ui/adjustable';
 import { AppText } from '../ui/app-text';
 import { surfaces } from '../ui/surfaces';
 
@@ -23,7 +24,6 @@ interface ProgressLineProps {
 /** Makes a full-size target. iOS needs it on the view, Android on the gesture. */
 const HIT_SLOP = { top: space.sm, bottom: space.md };
 const ACCESSIBILITY_STEP = 0.1;
-const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 /** Shows the position in the passage, and moves through the passage when dragged. */
 export function ProgressLine({ passage, progress, onSeek }: ProgressLineProps) {
@@ -51,20 +51,11 @@ export function ProgressLine({ passage, progress, onSeek }: ProgressLineProps) {
 
   return (
     <GestureDetector gesture={drag}>
-      <View
-        accessible
-        // On iOS, only this spelling of the slider role is adjustable with VoiceOver.
-        accessibilityRole="adjustable"
+      <Adjustable
+        label="Position in passage"
+        value={{ min: 1, max: passage.paragraphs.length, now: paragraphIndex + 1, text: label }}
         hitSlop={HIT_SLOP}
-        aria-label="Position in passage"
-        aria-valuemin={1}
-        aria-valuemax={passage.paragraphs.length}
-        aria-valuenow={paragraphIndex + 1}
-        aria-valuetext={label}
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={({ nativeEvent: { actionName } }) =>
-          seekTo(progress + (actionName === 'increment' ? ACCESSIBILITY_STEP : -ACCESSIBILITY_STEP))
-        }
+        onStep={(step) => seekTo(progress + step * ACCESSIBILITY_STEP)}
         onLayout={onLayout}
         style={styles.target}
       >
@@ -78,7 +69,7 @@ export function ProgressLine({ passage, progress, onSeek }: ProgressLineProps) {
             <AppText variant="captionStrong">{label}</AppText>
           </View>
         )}
-      </View>
+      </Adjustable>
     </GestureDetector>
   );
 }

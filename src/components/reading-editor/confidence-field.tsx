@@ -5,9 +5,10 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { CONFIDENCE } from '@/constants/limits';
 import { MESSAGE } from '@/constants/messages';
 import { color, size, space } from '@/constants/theme';
-import { parseConfidence } from '@/lib/validation/confidence';
+import { clampConfidence, parseConfidence, restoreRefusedInput } from '@/lib/validation/confidence';
 
 import { FormField } from '../form/form-field';
+import { Adjustable } from '../ui/adjustable';
 import { AppText } from '../ui/app-text';
 import { ErrorMessage } from '../ui/error-message';
 
@@ -18,21 +19,23 @@ interface ConfidenceFieldProps {
   onChange: (confidence: number | null) => void;
 }
 
+const ACCESSIBILITY_STEP = 5;
+
 export function ConfidenceField({ confidence, error, onChange }: ConfidenceFieldProps) {
   const { fontScale } = useWindowDimensions();
-  const [isRefused, setIsRefused] = useState(false);
+  const [refusedInput, setRefusedInput] = useState('');
   const value = confidence === null ? '' : String(confidence);
+  const sliderValue = confidence ?? CONFIDENCE.min;
 
-  function handleSlide(sliderValue: number) {
-    setIsRefused(false);
-    onChange(sliderValue);
+  function handleSlide(nextConfidence: number) {
+    setRefusedInput('');
+    onChange(nextConfidence);
   }
 
   function handleChangeText(input: string) {
-    const result = parseConfidence(input);
-    // A digit typed after a refused character keeps the message: "7.5" must not pass as 75.
-    const isContinuation = isRefused && value !== '' && input.startsWith(value);
-    setIsRefused(!result.isAccepted || isContinuation);
+    const typedInput = restoreRefusedInput(input, value, refusedInput);
+    const result = parseConfidence(typedInput);
+    setRefusedInput(result.isAccepted ? '' : typedInput);
     if (result.isAccepted) {
       onChange(result.confidence);
     }
@@ -41,20 +44,33 @@ export function ConfidenceField({ confidence, error, onChange }: ConfidenceField
   return (
     <>
       <View style={styles.row}>
-        <Slider
-          accessibilityLabel="Confidence"
-          aria-valuenow={confidence ?? CONFIDENCE.min}
-          tapToSeek
-          step={1}
-          minimumValue={CONFIDENCE.min}
-          maximumValue={CONFIDENCE.max}
-          minimumTrackTintColor={color.accent}
-          maximumTrackTintColor={color.borderStrong}
-          thumbTintColor={color.highlightText}
-          value={confidence ?? CONFIDENCE.min}
-          onValueChange={handleSlide}
-          style={styles.slider}
-        />
+        {/* VoiceOver cannot adjust the native slider, nor read its value. */}
+        <Adjustable
+          label="Confidence"
+          value={{
+            min: CONFIDENCE.min,
+            max: CONFIDENCE.max,
+            now: sliderValue,
+            text: `${sliderValue}%`,
+          }}
+          onStep={(step) => handleSlide(clampConfidence(sliderValue + step * ACCESSIBILITY_STEP))}
+          style={styles.adjustable}
+        >
+          <View aria-hidden>
+            <Slider
+              tapToSeek
+              step={1}
+              minimumValue={CONFIDENCE.min}
+              maximumValue={CONFIDENCE.max}
+              minimumTrackTintColor={color.accent}
+              maximumTrackTintColor={color.borderStrong}
+              thumbTintColor={color.highlightText}
+              value={sliderValue}
+              onValueChange={handleSlide}
+              style={styles.slider}
+            />
+          </View>
+        </Adjustable>
         <FormField
           isFramed
           selectTextOnFocus
@@ -71,14 +87,15 @@ export function ConfidenceField({ confidence, error, onChange }: ConfidenceField
           </AppText>
         </FormField>
       </View>
-      <ErrorMessage message={isRefused ? MESSAGE.invalidConfidence : error} />
+      <ErrorMessage message={refusedInput === '' ? error : MESSAGE.invalidConfidence} />
     </>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.lg },
-  slider: { flex: 1, height: size.touchTarget },
+  adjustable: { flex: 1 },
+  slider: { height: size.touchTarget },
   numberFrame: { gap: space.xs, paddingLeft: space.xs },
   number: { textAlign: 'right' },
 });

@@ -5,7 +5,10 @@ type ParsedConfidence =
   | { readonly isAccepted: true; readonly confidence: number | null }
   | { readonly isAccepted: false };
 
-function clampConfidence(value: number): number {
+/** A sign or a decimal fraction, which changes the meaning of the next digit. */
+const UNFINISHED_NUMBER = /^(?:[+-]|\d+[.,]\d*)$/;
+
+export function clampConfidence(value: number): number {
   return clampValue(value, CONFIDENCE.min, CONFIDENCE.max);
 }
 
@@ -19,4 +22,15 @@ export function parseConfidence(input: string): ParsedConfidence {
   if (trimmedInput === '') return { isAccepted: true, confidence: null };
   if (!/^[+-]?\d+$/.test(trimmedInput)) return { isAccepted: false };
   return { isAccepted: true, confidence: clampConfidence(Number(trimmedInput)) };
+}
+
+/**
+ * Returns `input` with the sign or decimal point that the field, which shows `value`, refused just
+ * before it. Otherwise the keys "7.5" would enter 75.
+ */
+export function restoreRefusedInput(input: string, value: string, refusedInput: string): string {
+  const isAppended = input.length > value.length && input.startsWith(value);
+  return isAppended && UNFINISHED_NUMBER.test(refusedInput)
+    ? refusedInput + input.slice(value.length)
+    : input;
 }

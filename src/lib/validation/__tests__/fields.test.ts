@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { parseConfidence } from '../confidence';
+import { parseConfidence, restoreRefusedInput } from '../confidence';
 import { validateReadingFields } from '../reading-fields';
 import { validateTextFields } from '../text-fields';
 
@@ -84,5 +84,25 @@ describe('parseConfidence', () => {
 
   it.each(['7.5', '7,5', 'abc', '5a', '1e2', '0x10', '-'])('refuses "%s"', (input) => {
     expect(parseConfidence(input)).toEqual({ isAccepted: false });
+  });
+});
+
+describe('restoreRefusedInput', () => {
+  it.each([
+    ['a decimal point', '75', '7', '7.', '7.5'],
+    ['a decimal comma and its digit', '72', '7', '7,5', '7,52'],
+    ['a sign typed over the value', '505', '50', '-', '-5'],
+    ['a sign in the empty field', '5', '', '-', '-5'],
+  ])('restores %s', (_name, input, value, refusedInput, expected) => {
+    expect(restoreRefusedInput(input, value, refusedInput)).toBe(expected);
+  });
+
+  it.each([
+    ['a refused letter', '75', '7', '7a'],
+    ['a deletion', '7', '75', '75.'],
+    ['the value typed again', '7', '7', '7.'],
+    ['no refusal', '75', '7', ''],
+  ])('returns the input after %s', (_name, input, value, refusedInput) => {
+    expect(restoreRefusedInput(input, value, refusedInput)).toBe(input);
   });
 });
