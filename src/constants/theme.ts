@@ -67,6 +67,7 @@ export const typography = {
   caption: { fontFamily: fontFamily.sans, fontSize: 13, lineHeight: 18 },
   captionStrong: { fontFamily: fontFamily.sansSemiBold, fontSize: 13, lineHeight: 18 },
   label: { fontFamily: fontFamily.sansSemiBold, fontSize: 11, lineHeight: 16 },
+  chartLabel: { fontFamily: fontFamily.sansSemiBold, fontSize: 12, lineHeight: 15 },
   lineNumber: { fontFamily: fontFamily.serifItalic, fontSize: 12, lineHeight: 16 },
   overline: {
     fontFamily: fontFamily.sansSemiBold,
@@ -107,7 +108,7 @@ export const size = {
   rule: 2,
   track: 5,
   dot: 7,
-  dotCurrent: 10,
+  pageDot: 8,
   pageDots: 64,
   touchTarget: 44,
   chip: 34,
@@ -129,10 +130,12 @@ export const size = {
   /** A title or a pasted quote grows to this height, then scrolls. */
   growingField: 108,
   illustration: 300,
-  statusTitle: 296,
+  illustrationCard: 140,
+  statusText: 310,
   dialogMaxWidth: 360,
   /** Below these window dimensions, layouts switch to their compact form. */
   narrowWindow: 360,
+  veryNarrowWindow: 250,
   shortWindow: 660,
 } as const;
 
@@ -141,6 +144,7 @@ export const relativeWidth = {
   headerSide: '21%',
   maxIndent: '25%',
   pairedButton: '40%',
+  dialogButton: '34%',
   echoPlot: '44%',
   toast: '90%',
 } as const;
@@ -175,8 +179,10 @@ export const chartSize = {
   /** In hundredths of the plot's width. */
   tickWidth: 0.85,
   tickWidthLarge: 0.6,
-  webHeight: 260,
-  webLabelHeight: 20,
+  webHeight: 290,
+  /** Two lines of `chartLabel` at the compact font scale. */
+  webLabelHeight: 36,
+  minWebLabelWidth: 76,
   minNodeRadius: 6,
   maxNodeRadius: 13,
   maxLinkWidth: 3.5,

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Line } from 'react-native-svg';
 
-import { chartSize, color, corners, maxFontScale, opacity, size, space } from '@/constants/theme';
+import { chartSize, color, maxFontScale, opacity, size, space } from '@/constants/theme';
 import { useMeasuredWidth } from '@/hooks/use-measured-width';
 import type { Name } from '@/lib/analysis/types';
 import type { CharacterWeb } from '@/lib/charts/character-web';
@@ -17,7 +17,11 @@ interface WebChartProps {
   onNamePress: (name: Name) => void;
 }
 
-const { webHeight, webLabelHeight, minNodeRadius, maxNodeRadius, maxLinkWidth } = chartSize;
+const { webHeight, webLabelHeight, minWebLabelWidth, minNodeRadius, maxNodeRadius, maxLinkWidth } =
+  chartSize;
+
+/** A label's text starts at its node. */
+const LABEL_ALIGNMENTS = { left: 'right', center: 'center', right: 'left' } as const;
 
 function interpolateValue(min: number, max: number, fraction: number): number {
   return min + (max - min) * fraction;
@@ -41,7 +45,8 @@ export function WebChart({ web, onNamePress }: WebChartProps) {
     width,
     height: webHeight,
     labelHeight: webLabelHeight,
-    labelOffset: maxNodeRadius + space.xxs,
+    minLabelWidth: minWebLabelWidth,
+    labelOffset: maxNodeRadius,
   });
   const maxMentionCount = Math.max(...names.map(({ count }) => count));
   const maxSharedCount = Math.max(...links.map(({ paragraphCount }) => paragraphCount));
@@ -85,20 +90,17 @@ export function WebChart({ web, onNamePress }: WebChartProps) {
             />
           ))}
         </Svg>
-        {nodes.map(({ x, label }, index) => (
-          <View key={index} aria-hidden style={[styles.labelSlot, label]}>
-            {/* Spare width goes to the inner side, which moves the label off the lines. */}
-            <View style={{ flexGrow: x }} />
+        {nodes.map(({ label: { side, isAbove, ...box } }, index) => (
+          <View key={index} aria-hidden style={[styles.label, isAbove && styles.labelAbove, box]}>
             <AppText
-              variant="captionStrong"
-              numberOfLines={1}
+              variant="chartLabel"
+              numberOfLines={2}
               adjustsFontSizeToFit
               maxFontSizeMultiplier={maxFontScale.compact}
-              style={styles.label}
+              style={{ textAlign: LABEL_ALIGNMENTS[side] }}
             >
               {names[index]!.name}
             </AppText>
-            <View style={{ flexGrow: width - x }} />
           </View>
         ))}
         {nodes.map(({ x, y }, index) => (
@@ -119,14 +121,9 @@ export function WebChart({ web, onNamePress }: WebChartProps) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: space.sm, marginBottom: space.md, paddingHorizontal: space.xs },
-  labelSlot: { position: 'absolute', flexDirection: 'row' },
-  label: {
-    ...corners.track,
-    maxWidth: '100%',
-    paddingHorizontal: space.xxs,
-    backgroundColor: color.surface,
-  },
+  card: { marginBottom: space.md, paddingTop: 0, paddingHorizontal: space.xs },
+  label: { position: 'absolute', minHeight: webLabelHeight },
+  labelAbove: { justifyContent: 'flex-end' },
   node: { position: 'absolute' },
   legend: { textAlign: 'center' },
 });
