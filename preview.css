@@ -1,7 +1,13 @@
-/* Makes the browser preview's inputs behave like a phone's. Native bundles ignore this file. */
+/* Makes the browser preview's text and inputs behave like a phone's. Native bundles ignore this file. */
 input,
 textarea {
   outline: none;
+  text-wrap-style: auto;
+}
+
+/* The equivalent of lineBreakStrategyIOS="push-out". */
+body {
+  text-wrap-style: pretty;
 }
 
 /* A multiline TextInput grows with its text. */

@@ -1,4 +1,5 @@
 import type { KeyValueStorage } from '@/lib/storage/key-value-storage';
+import { APP_STATE_KEY } from '@/lib/storage/keys';
 
 import { createLibraryEntries } from '../test/storage/library-entries';
 import { createMemoryStorage, type MemoryStorage } from '../test/storage/memory-storage';
@@ -7,8 +8,15 @@ import { EDGE_CASE_TEXTS } from './samples/edge-cases';
 import { createLargeLibrary } from './samples/large-library';
 import { SAMPLE_TEXTS } from './samples/sample-library';
 
+/** The sample library has evidence, so its reader is past the selection hint. */
+function createSampleEntries(): Record<string, string> {
+  const entries = createLibraryEntries(SAMPLE_TEXTS);
+  const appState = { ...JSON.parse(entries[APP_STATE_KEY]!), hasSelectedSpan: true };
+  return { ...entries, [APP_STATE_KEY]: JSON.stringify(appState) };
+}
+
 function createSampleStorage(configure?: (storage: MemoryStorage) => void): MemoryStorage {
-  const storage = createMemoryStorage(createLibraryEntries(SAMPLE_TEXTS));
+  const storage = createMemoryStorage(createSampleEntries());
   configure?.(storage);
   return storage;
 }
@@ -23,7 +31,7 @@ const SCENARIOS: Record<string, () => KeyValueStorage> = {
     createMemoryStorage(
       createLibraryEntries(SAMPLE_TEXTS.map((text) => ({ ...text, readings: [] }))),
     ),
-  draft: () => createMemoryStorage({ ...createLibraryEntries(SAMPLE_TEXTS), ...DRAFT_ENTRIES }),
+  draft: () => createMemoryStorage({ ...createSampleEntries(), ...DRAFT_ENTRIES }),
   // The editor never saves a blank body, so the passage of this text throws when it renders.
   'render-error': () =>
     createMemoryStorage(createLibraryEntries([{ id: 'blank', title: 'Blank body', body: '' }])),

@@ -6,12 +6,16 @@ import { openState } from './states/screen-state';
 import { PHONES } from './support/browser';
 import { test } from './support/test';
 
-for (const state of ALL_STATES) {
-  test.describe(state.name, () => {
+const CASES = Object.entries(PHONES).flatMap(([phoneName, phone]) =>
+  ALL_STATES.map((state) => ({ phoneName, phone, state })),
+);
+
+for (const { phoneName, phone, state } of CASES) {
+  test.describe(`${state.name} on a ${phoneName} phone`, () => {
     test.use({ expectedError: state.expectedError });
 
     test('has no serious or critical axe finding', async ({ page }) => {
-      await openState(page, state, PHONES.regular);
+      await openState(page, state, phone);
 
       const { violations } = await new AxeBuilder({ page })
         .options({ resultTypes: ['violations'] })

@@ -17,7 +17,7 @@ export const READING_STATES: ScreenState[] = [
     name: 'reading-long-title',
     scenario: 'edge-cases',
     route: '/readings/long-reading',
-    getMarker: (page) => getHeading(page, /^A True and Faithful Account/),
+    getMarker: (page) => getHeading(page, /^Nobody asks about the basket/),
   },
   {
     name: 'reading-flagged-line',
@@ -41,7 +41,13 @@ export const READING_STATES: ScreenState[] = [
   {
     name: 'readings-tab-filled',
     route: '/readings',
-    getMarker: (page) => getText(page, 'Most confident first'),
+    getMarker: (page) => getButton(page, /^The town is the narrator/),
+  },
+  {
+    name: 'readings-tab-unreadable',
+    scenario: 'damaged',
+    route: '/readings',
+    getMarker: (page) => getButton(page, 'Retry'),
   },
   {
     name: 'compare-choosing',
@@ -52,11 +58,11 @@ export const READING_STATES: ScreenState[] = [
     name: 'compare-shared',
     route: '/texts/ferry/compare?readingId=town',
     performSteps: (page) => page.getByRole('checkbox', { name: /^The basket is a grief/ }).tap(),
-    getMarker: (page) => getText(page, 'Evidence in passage order · 2 shared'),
+    getMarker: (page) => getText(page, / order · 2 shared$/),
   },
   {
     name: 'compare-none-shared',
     route: '/texts/orchard/compare',
-    getMarker: (page) => getText(page, 'Evidence in passage order · none shared'),
+    getMarker: (page) => getText(page, / order · none shared$/),
   },
 ];

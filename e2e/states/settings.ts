@@ -31,6 +31,6 @@ export const SETTINGS_STATES: ScreenState[] = [
     scenario: 'failing-writes',
     route: '/settings',
     performSteps: (page) => clearData(page, 'Clear library'),
-    getMarker: (page) => getAlert(page, "Couldn't delete"),
+    getMarker: (page) => getAlert(page, 'The delete did not finish'),
   },
 ];

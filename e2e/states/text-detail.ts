@@ -29,7 +29,7 @@ export const TEXT_DETAIL_STATES: ScreenState[] = [
     name: 'passage-prose',
     scenario: 'no-readings',
     route: '/texts/ferry',
-    getMarker: (page) => getWord(page, 'convenience'),
+    getMarker: (page) => getText(page, 'Tap a word to start a quote'),
   },
   {
     name: 'passage-verse',

@@ -12,11 +12,13 @@ import {
 } from '../support/controls';
 import type { ScreenState } from './screen-state';
 
+const OPENING = PROSE_BODY.split('\n\n')[0]!;
+
 function fillText(page: Page) {
   return fillFields(page, {
     Title: 'The Saltmarsh Ferry',
     Author: 'Sample story',
-    'Passage text': PROSE_BODY,
+    'Passage text': OPENING,
   });
 }
 
@@ -35,7 +37,7 @@ export const TEXT_EDITOR_STATES: ScreenState[] = [
   {
     name: 'text-editor-missing-title',
     route: '/texts/new',
-    performSteps: (page) => fillFields(page, { 'Passage text': PROSE_BODY }),
+    performSteps: (page) => fillFields(page, { 'Passage text': OPENING }),
     getMarker: (page) => getText(page, 'Enter a title to save this text'),
   },
   {

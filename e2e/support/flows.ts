@@ -52,5 +52,5 @@ export async function typeClearConfirmation(page: Page, action: string): Promise
 
 export async function clearData(page: Page, action: string): Promise<void> {
   await typeClearConfirmation(page, action);
-  await tapButtons(getDialog(page, `${action}?`), action);
+  await tapButtons(getDialog(page, `${action}?`), /^Clear /);
 }

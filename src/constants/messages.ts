@@ -3,7 +3,6 @@ import { CONFIDENCE } from './limits';
 /** Messages that more than one module shows. */
 export const MESSAGE = {
   saveFailed: "Couldn't save — storage is full or unavailable",
-  deleteFailed: "Couldn't delete — storage is unavailable. Try again.",
   invalidConfidence: `Enter a whole number from ${CONFIDENCE.min} to ${CONFIDENCE.max}`,
   duplicateEvidence: 'This Reading already has that line',
   evidenceNotFound: 'Not found in current text',

@@ -10,6 +10,9 @@ export interface LengthLimit {
   isTrimmed?: boolean;
 }
 
+/** One key adds at most this many code units, as the longest emoji does. */
+const MAX_KEYSTROKE_LENGTH = 15;
+
 /** Refuses a change that passes `limit`, with a message. The native `maxLength` cuts it silently. */
 export function useLengthLimit(
   value: string,
@@ -17,23 +20,23 @@ export function useLengthLimit(
   onChangeText: (value: string) => void,
 ) {
   // The refusal holds until the value changes, whether by typing or from outside.
-  const [valueAtRefusal, setValueAtRefusal] = useState<string | null>(null);
-  if (valueAtRefusal !== null && valueAtRefusal !== value) {
-    setValueAtRefusal(null);
+  const [refusal, setRefusal] = useState<{ value: string; isPaste: boolean } | null>(null);
+  if (refusal && refusal.value !== value) {
+    setRefusal(null);
   }
 
   function handleChangeText(nextValue: string) {
     const { length } = limit?.isTrimmed ? nextValue.trim() : nextValue;
     if (limit && length > limit.maxLength) {
-      setValueAtRefusal(value);
+      setRefusal({ value, isPaste: nextValue.length - value.length > MAX_KEYSTROKE_LENGTH });
     } else {
       onChangeText(nextValue);
     }
   }
 
-  const isRefused = limit && valueAtRefusal === value;
   return {
-    limitMessage: isRefused ? formatLimitMessage(limit.name, limit.maxLength) : null,
+    limitMessage: limit && refusal ? formatLimitMessage(limit.name, limit.maxLength) : null,
+    limitDetail: refusal?.isPaste ? 'That paste was too long to add.' : undefined,
     handleChangeText,
   };
 }

@@ -64,12 +64,17 @@ describe('Insight lists', () => {
     expect(screen.getAllByText('None found in this text')).toHaveLength(3);
   });
 
-  it.each(['Tensions', 'Echoes', 'Silences'])('says so in an empty list of %s', async (title) => {
-    await openInsights(createSentence(20));
+  it.each([
+    ['Tensions', 'The longest sentence has 20 words.'],
+    ['Echoes', 'No word of five or more letters is used three or more times.'],
+    ['Silences', 'The shortest paragraph has 16 words.'],
+  ])('says why the list of %s is empty', async (title, reason) => {
+    await openInsights(`${createSentence(20)}\n\n${createSentence(16)}`);
 
     await pressButton(new RegExp(`^${title}, 0,`));
 
     expect(getHeading('None found in this text')).toBeOnTheScreen();
+    expect(screen.getByText(reason)).toBeOnTheScreen();
   });
 });
 

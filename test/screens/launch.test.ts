@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { createLibraryEntries } from '../storage/library-entries';
 import { pressButton, pressButtons, pressTab } from '../support/actions';
@@ -49,6 +50,18 @@ describe('Onboarding', () => {
     await pressButton('Next');
     expect(screen.getByRole('img', { name: 'Page 3 of 3' })).toBeOnTheScreen();
     expect(screen.getByText(/Nothing leaves your phone/)).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['next-page', 'See its patterns'],
+    ['previous-page', 'Add a text'],
+  ])('turns from page 2 on the fling %s', async (gestureId, expectedTitle) => {
+    await renderApp(createStorage());
+    await pressButton('Next');
+
+    act(() => fireGestureHandler(getByGestureTestId(gestureId)));
+
+    expect(getHeading(expectedTitle)).toBeOnTheScreen();
   });
 
   it('does not show again after Start', async () => {

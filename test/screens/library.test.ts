@@ -10,7 +10,7 @@ import {
   getTopLayer,
 } from '../support/queries';
 import { renderLibrary } from '../support/render-app';
-import { createHarbourLibrary, WAITING_READING } from '../support/seeds';
+import { createHarbourLibrary, SAVE_ERROR, WAITING_READING } from '../support/seeds';
 import { requestModalClose } from '../support/system-events';
 
 const TEXTS = [
@@ -129,7 +129,7 @@ describe('Deleting a text', () => {
 
     await pressButton('Delete');
 
-    expect(getTopLayer().getByText(/^Couldn't delete/)).toBeOnTheScreen();
+    expect(getTopLayer().getByText(SAVE_ERROR)).toBeOnTheScreen();
   });
 
   it('returns to the Library after a delete from Text Detail', async () => {

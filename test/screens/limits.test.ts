@@ -1,6 +1,14 @@
+import Slider from '@react-native-community/slider';
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { fillFields, pressButton, pressButtons, pressTab, typeText } from '../support/actions';
+import {
+  fillFields,
+  performAccessibilityAction,
+  pressButton,
+  pressButtons,
+  pressTab,
+  typeText,
+} from '../support/actions';
 import { getButton, getField } from '../support/queries';
 import { renderLibrary } from '../support/render-app';
 import { createHarbourLibrary, createLibrary, READING_FIELDS } from '../support/seeds';
@@ -65,6 +73,23 @@ describe('Field limits', () => {
     expect(getButton(`${title}, The Harbour, 50% confidence, 1 evidence line`)).toBeOnTheScreen();
   });
 
+  it('says that a refused paste was not added', async () => {
+    await renderLibrary([], TEXT_EDITOR);
+
+    await fillFields({ Author: createValue(121) });
+
+    expect(screen.getByText('That paste was too long to add.')).toBeOnTheScreen();
+  });
+
+  it('does not call a refused keystroke a paste', async () => {
+    await renderLibrary([], TEXT_EDITOR);
+    await fillFields({ Author: createValue(120) });
+
+    await typeText('Author', 'x');
+
+    expect(screen.queryByText('That paste was too long to add.')).toBeNull();
+  });
+
   it('removes the limit message at the next accepted change', async () => {
     await renderLibrary([], TEXT_EDITOR);
     await fillFields({ Title: createValue(201) });
@@ -113,12 +138,13 @@ describe('Confidence', () => {
     expect(getField('Confidence percent')).toHaveDisplayValue('50');
   });
 
-  it('keeps the refusal when a digit is typed after a decimal point', async () => {
+  it('refuses the digit after a decimal point, so that "7.5" is not 75', async () => {
     await fillFields({ 'Confidence percent': '7' });
 
     await typeText('Confidence percent', '.5');
 
     expect(screen.getByText('Enter a whole number from 0 to 100')).toBeOnTheScreen();
+    expect(getField('Confidence percent')).toHaveDisplayValue('7');
   });
 
   it('refuses to save an empty field', async () => {
@@ -130,7 +156,7 @@ describe('Confidence', () => {
   });
 
   it('shows the slider value in the field', () => {
-    fireEvent(getField('Confidence'), 'valueChange', 72);
+    fireEvent(screen.UNSAFE_getByType(Slider), 'valueChange', 72);
 
     expect(getField('Confidence percent')).toHaveDisplayValue('72');
   });
@@ -138,6 +164,18 @@ describe('Confidence', () => {
   it('moves the slider to the typed value', async () => {
     await fillFields({ 'Confidence percent': '35' });
 
-    expect(getField('Confidence')).toHaveProp('value', 35);
+    expect(screen.UNSAFE_getByType(Slider).props.value).toBe(35);
+  });
+
+  it.each([
+    ['50', 'increment', '55%'],
+    ['50', 'decrement', '45%'],
+    ['98', 'increment', '100%'],
+  ])('moves from %s on the accessibility action %s', async (input, action, text) => {
+    await fillFields({ 'Confidence percent': input });
+
+    await performAccessibilityAction(getField('Confidence'), action);
+
+    expect(getField('Confidence')).toHaveAccessibilityValue({ text });
   });
 });

@@ -99,6 +99,16 @@ describe('Reading Editor', () => {
   });
 });
 
+describe('Readings tab', () => {
+  it('leads to the Library while it is empty', async () => {
+    await renderLibrary(createHarbourLibrary(), '/readings');
+
+    await pressButton('Go to Library');
+
+    expect(getButton(/^The Harbour/)).toBeOnTheScreen();
+  });
+});
+
 describe('Reading Detail', () => {
   it('opens from the Readings tab with its confidence, hypothesis and evidence', async () => {
     await renderLibrary(createHarbourLibrary(WAITING_READING));

@@ -55,6 +55,12 @@ describe('Character Web', () => {
     expect(getLabels(/×| shares /)).toEqual(['Anna ×2', 'Boris ×2']);
   });
 
+  it('says when a web would be drawn', async () => {
+    await openThreads('At noon Anna left.');
+
+    expect(screen.getByText(/^A web is drawn here once/)).toBeOnTheScreen();
+  });
+
   it('says so when the text has no names', async () => {
     await openThreads('The sky grew dark.');
 

@@ -90,11 +90,17 @@ export async function pressSwitch(name: string): Promise<void> {
   await pressElement(getTopLayer().getByRole('switch', { name }));
 }
 
-export async function clearInSettings(action: 'Clear library' | 'Clear all Readings') {
+/** The confirming button of each clear in Settings. */
+export const CLEAR_BUTTONS = {
+  'Clear library': 'Clear library',
+  'Clear all Readings': 'Clear Readings',
+};
+
+export async function clearInSettings(action: keyof typeof CLEAR_BUTTONS) {
   await pressTab('Settings');
   await pressButton(action);
   await fillFields({ 'Type DELETE to confirm': 'DELETE' });
-  await pressButton(action);
+  await pressButton(CLEAR_BUTTONS[action]);
 }
 
 export async function addQuote(quote: string): Promise<void> {

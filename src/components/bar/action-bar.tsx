@@ -27,8 +27,8 @@ export function ActionBar({ primaryAction, children }: PropsWithChildren<ActionB
         </BarGroup>
       )}
       {primaryAction && (
-        <BarGroup isPrimary style={styles.primary}>
-          <BarButton tone="onAccent" {...primaryAction} />
+        <BarGroup isPrimary={!primaryAction.disabled} style={styles.primary}>
+          <BarButton tone={primaryAction.disabled ? undefined : 'onAccent'} {...primaryAction} />
         </BarGroup>
       )}
     </BarFrame>

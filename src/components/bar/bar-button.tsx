@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { maxFontScale, space, type ColorName } from '@/constants/theme';
+import { space, type ColorName } from '@/constants/theme';
 
 import { AppText } from '../ui/app-text';
 import { Icon, type IconName } from '../ui/icon';
@@ -21,13 +21,7 @@ export function BarButton({ icon, label, caption = label, tone, ...rest }: BarBu
     <Touchable aria-label={label} style={styles.button} {...rest}>
       <Icon name={icon} size={caption === null ? 'large' : 'medium'} tone={tone ?? 'textPrimary'} />
       {caption !== null && (
-        <AppText
-          variant="label"
-          tone={tone ?? 'textMuted'}
-          numberOfLines={1}
-          adjustsFontSizeToFit
-          maxFontSizeMultiplier={maxFontScale.compact}
-        >
+        <AppText variant="label" tone={tone ?? 'textMuted'} numberOfLines={1} adjustsFontSizeToFit>
           {caption}
         </AppText>
       )}
@@ -36,5 +30,5 @@ export function BarButton({ icon, label, caption = label, tone, ...rest }: BarBu
 }
 
 const styles = StyleSheet.create({
-  button: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: space.xxs },
+  button: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: space.xs },
 });

@@ -1,9 +1,10 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { space } from '@/constants/theme';
+import { maxFontScale, space } from '@/constants/theme';
 import { useBarLayout } from '@/hooks/use-bar-layout';
 
+import { FontScaleLimit } from '../ui/font-scale-limit';
 import { GradientFill } from '../ui/gradient-fill';
 
 /** Floats its children in a row at the bottom of the screen, over a fade. Empty, it is the fade alone. */
@@ -14,7 +15,7 @@ export function BarFrame({ children }: PropsWithChildren) {
       style={[styles.frame, { gap, paddingHorizontal: sideMargin, paddingBottom: bottomOffset }]}
     >
       <GradientFill name="bottomEdge" />
-      {children}
+      <FontScaleLimit value={maxFontScale.compact}>{children}</FontScaleLimit>
     </View>
   );
 }

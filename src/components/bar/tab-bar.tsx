@@ -5,6 +5,7 @@ import { size, space } from '@/constants/theme';
 import { useBarLayout } from '@/hooks/use-bar-layout';
 
 import { openNewText } from '../navigation/routes';
+import { TAB_LIST_PROPS } from '../ui/tab-list-props';
 import { BarButton } from './bar-button';
 import { BarFrame } from './bar-frame';
 import { BarGroup } from './bar-group';
@@ -23,7 +24,7 @@ export function TabBar() {
     <BarFrame>
       {/* Both side slots keep their width, so that the tabs never shift. */}
       <View style={[styles.slot, { width: buttonWidth }]} />
-      <BarGroup role="tablist" style={styles.tabs}>
+      <BarGroup {...TAB_LIST_PROPS} style={styles.tabs}>
         {TABS.map(({ name, label, icon }) => {
           const isSelected = getTrigger(name)?.isFocused ?? false;
           return (

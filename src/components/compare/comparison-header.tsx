@@ -1,7 +1,8 @@
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { size, space } from '@/constants/theme';
+import { space } from '@/constants/theme';
+import { useCompactLayout } from '@/hooks/use-compact-layout';
 import type { ComparisonRow, ComparisonSide } from '@/lib/evidence/compare-evidence';
 import { formatNumber } from '@/lib/format/format-count';
 import type { Reading } from '@/lib/records';
@@ -21,17 +22,20 @@ interface ComparisonHeaderProps {
 }
 
 const COLLAPSED_HYPOTHESIS_LENGTH = 120;
+/** Up to this length, collapsing would hide too little to be worth a tap. */
+const MAX_UNCOLLAPSED_LENGTH = 180;
 
 export function ComparisonHeader({ first, second, rows }: ComparisonHeaderProps) {
   const [isExpanded, setIsExpanded] = useState(false);
-  const { width, fontScale } = useWindowDimensions();
+  const { isNarrow } = useCompactLayout();
   const isLong = [first, second].some(
-    ({ hypothesis }) => hypothesis.length > COLLAPSED_HYPOTHESIS_LENGTH,
+    ({ hypothesis }) => hypothesis.length > MAX_UNCOLLAPSED_LENGTH,
   );
   const isCollapsed = isLong && !isExpanded;
   // Half the width is too narrow for long or enlarged text.
-  const isStacked = isExpanded || width / fontScale < size.narrowWindow;
+  const isStacked = isExpanded || isNarrow;
   const sharedCount = rows.filter(({ isShared }) => isShared).length;
+  const sharedLabel = `${sharedCount > 0 ? formatNumber(sharedCount) : 'none'} shared`;
 
   return (
     <>
@@ -49,7 +53,7 @@ export function ComparisonHeader({ first, second, rows }: ComparisonHeaderProps)
         />
       )}
       <SectionLabel style={[styles.label, isLong && styles.labelAfterToggle]}>
-        Evidence in passage order · {sharedCount > 0 ? formatNumber(sharedCount) : 'none'} shared
+        {isNarrow ? 'Evidence in order' : 'Evidence in passage order'} · {sharedLabel}
       </SectionLabel>
       {rows.length === 0 && <AppText tone="textMuted">Neither Reading has evidence yet.</AppText>}
     </>
@@ -65,18 +69,20 @@ interface SideCardProps {
 
 function SideCard({ side, reading, isCollapsed, isStacked }: SideCardProps) {
   const { title, hypothesis, confidence } = reading;
+  const { isVeryNarrow } = useCompactLayout();
+  const isTitleInline = isStacked && !isVeryNarrow;
   return (
     <View style={[surfaces.card, styles.card, !isStacked && styles.column]}>
       <View style={styles.cardTop}>
         <ConfidenceRing confidence={confidence} tone={SIDE_TONES[side]} />
-        {isStacked && (
+        {isTitleInline && (
           <AppText variant="titleCompact" style={styles.inlineTitle}>
             {title}
           </AppText>
         )}
         <SideBadge side={side} />
       </View>
-      {!isStacked && <AppText variant="titleCompact">{title}</AppText>}
+      {!isTitleInline && <AppText variant="titleCompact">{title}</AppText>}
       <AppText variant="proseSmall" tone="textPassage">
         {isCollapsed ? createExcerpt(hypothesis, COLLAPSED_HYPOTHESIS_LENGTH) : hypothesis}
       </AppText>

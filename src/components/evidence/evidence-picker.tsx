@@ -3,7 +3,7 @@ import { useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MESSAGE } from '@/constants/messages';
-import { color, size, space } from '@/constants/theme';
+import { color, maxFontScale, size, space } from '@/constants/theme';
 import { useTemporaryMark } from '@/hooks/use-temporary-mark';
 import { useWriteAction } from '@/hooks/use-write-action';
 import { getAllEvidence, getFoundSpans } from '@/lib/evidence/citations';
@@ -21,6 +21,7 @@ import { navigateBack } from '../navigation/routes';
 import type { LoadedText } from '../navigation/text-loader';
 import { PassageView } from '../passage/passage-view';
 import { AppText } from '../ui/app-text';
+import { FontScaleLimit } from '../ui/font-scale-limit';
 import { IconButton } from '../ui/icon-button';
 import { Screen } from '../ui/screen';
 import { SectionLabel } from '../ui/section-label';
@@ -74,17 +75,19 @@ export function EvidencePicker({
           onPress={() => setIsFindOpen(true)}
         />
       </EditorHeader>
-      <AppText variant="caption" tone="textMuted" style={styles.hint}>
-        Tap the first word, then the last
-      </AppText>
-      {replacedLine && (
-        <View style={styles.replacedLine}>
-          <SectionLabel>Replacing</SectionLabel>
-          <AppText variant="quoteSmall" tone="textPassage" numberOfLines={2}>
-            {collapseWhitespace(replacedLine.quote)}
-          </AppText>
-        </View>
-      )}
+      <FontScaleLimit value={maxFontScale.title}>
+        <AppText variant="caption" tone="textMuted" style={styles.hint}>
+          Tap the first word, then the last
+        </AppText>
+        {replacedLine && (
+          <View style={styles.replacedLine}>
+            <SectionLabel>Replacing</SectionLabel>
+            <AppText variant="quoteSmall" tone="textPassage" numberOfLines={2}>
+              {collapseWhitespace(replacedLine.quote)}
+            </AppText>
+          </View>
+        )}
+      </FontScaleLimit>
       <PassageView
         passage={passage}
         getInitialOffset={() => pickerOffsets.get(text.id) ?? store.getScrollPosition(text.id)}

@@ -28,6 +28,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: space.md,
+    marginTop: space.xs,
   },
   caption: { maxWidth: '100%', paddingVertical: space.xs },
 });

@@ -1,8 +1,9 @@
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { MAX_LENGTH } from '@/constants/limits';
-import { size, space } from '@/constants/theme';
+import { space } from '@/constants/theme';
+import { useCompactLayout } from '@/hooks/use-compact-layout';
 import type { Span } from '@/lib/text/span';
 
 import { openPassage } from '../navigation/routes';
@@ -13,8 +14,7 @@ import { AddToReadingSheet } from './add-to-reading-sheet';
 /** "Show in passage" and "Use as evidence", for a sentence or paragraph in a list. */
 export function SpanActions({ text, passage, span }: LoadedText & { span: Span }) {
   const [citedSpan, setCitedSpan] = useState<Span | null>(null);
-  // Without icons, both actions fit on one line of a narrow screen.
-  const hasIcons = useWindowDimensions().width >= size.narrowWindow;
+  const { isNarrow } = useCompactLayout();
 
   function citeSpan() {
     if (span.end - span.start > MAX_LENGTH.quote) {
@@ -27,15 +27,12 @@ export function SpanActions({ text, passage, span }: LoadedText & { span: Span }
   return (
     <View style={styles.actions}>
       <InlineAction
-        icon={hasIcons ? 'corner-up-right' : undefined}
-        label="Show in passage"
+        icon="corner-up-right"
+        aria-label="Show in passage"
+        label={isNarrow ? 'Show' : 'Show in passage'}
         onPress={() => openPassage(text.id, span)}
       />
-      <InlineAction
-        icon={hasIcons ? 'plus' : undefined}
-        label="Use as evidence"
-        onPress={citeSpan}
-      />
+      <InlineAction icon="plus" label="Use as evidence" onPress={citeSpan} />
       {citedSpan && (
         <AddToReadingSheet
           textId={text.id}

@@ -5,29 +5,27 @@ import { maxFontScale, relativeWidth, space } from '@/constants/theme';
 
 import { navigateBack } from '../navigation/routes';
 import { AppText } from '../ui/app-text';
+import { FontScaleLimit } from '../ui/font-scale-limit';
 import { Touchable } from '../ui/touchable';
 
 /** Cancel, a centered title, and the screen's action in `children`. */
 export function EditorHeader({ title, children }: PropsWithChildren<{ title: string }>) {
   return (
-    <View style={styles.header}>
-      <View style={styles.leading}>
-        <Touchable aria-label="Cancel" onPress={navigateBack} style={styles.cancel}>
-          <AppText variant="control" tone="textMuted" maxFontSizeMultiplier={maxFontScale.title}>
-            Cancel
-          </AppText>
-        </Touchable>
+    <FontScaleLimit value={maxFontScale.compact}>
+      <View style={styles.header}>
+        <View style={styles.leading}>
+          <Touchable aria-label="Cancel" onPress={navigateBack} style={styles.cancel}>
+            <AppText variant="control" tone="textMuted">
+              Cancel
+            </AppText>
+          </Touchable>
+        </View>
+        <AppText role="heading" variant="button" style={styles.title}>
+          {title}
+        </AppText>
+        <View style={styles.trailing}>{children}</View>
       </View>
-      <AppText
-        role="heading"
-        variant="button"
-        maxFontSizeMultiplier={maxFontScale.compact}
-        style={styles.title}
-      >
-        {title}
-      </AppText>
-      <View style={styles.trailing}>{children}</View>
-    </View>
+    </FontScaleLimit>
   );
 }
 

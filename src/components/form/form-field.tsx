@@ -1,12 +1,12 @@
 import { useId, type PropsWithChildren } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { color, space } from '@/constants/theme';
+import { color, maxFontScale, space } from '@/constants/theme';
 import { useLengthLimit, type LengthLimit } from '@/hooks/use-length-limit';
 
 import { ErrorMessage } from '../ui/error-message';
+import { FontScaleLimit } from '../ui/font-scale-limit';
 import { Input, type InputProps } from '../ui/input';
-import { Notice } from '../ui/notice';
 import { surfaces } from '../ui/surfaces';
 import { FieldAccessory, useKeyboardToolbar } from './keyboard-toolbar';
 
@@ -41,12 +41,17 @@ export function FormField({
   const generatedId = useId();
   const fieldId = id ?? generatedId;
   const { focusedFieldId, setFocusedFieldId } = useKeyboardToolbar();
-  const { limitMessage, handleChangeText } = useLengthLimit(rest.value, limit, onChangeText);
+  const { limitMessage, limitDetail, handleChangeText } = useLengthLimit(
+    rest.value,
+    limit,
+    onChangeText,
+  );
   const message = limitMessage ?? error;
+  const errorMessage = <ErrorMessage message={message} detail={limitDetail} style={styles.error} />;
 
   return (
     <View style={isFlexible && styles.flexible}>
-      {isFlexible && message && <Notice isError message={message} style={styles.notice} />}
+      {isFlexible && <FontScaleLimit value={maxFontScale.title}>{errorMessage}</FontScaleLimit>}
       <View
         style={[
           styles.frame,
@@ -69,7 +74,7 @@ export function FormField({
         />
         {children}
       </View>
-      {!isFlexible && <ErrorMessage message={message} style={styles.error} />}
+      {!isFlexible && errorMessage}
       <FieldAccessory nativeId={generatedId} isFocused={focusedFieldId === fieldId} />
     </View>
   );
@@ -82,6 +87,5 @@ const styles = StyleSheet.create({
   focused: { borderColor: color.accentBorder },
   invalid: { borderColor: color.danger },
   input: { flex: 1, alignSelf: 'stretch' },
-  notice: { marginVertical: space.sm },
   error: { paddingVertical: space.sm },
 });

@@ -2,10 +2,11 @@ import { createContext, use, useState, type PropsWithChildren, type ReactNode } 
 import { InputAccessoryView, Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { color, size, space } from '@/constants/theme';
+import { color, maxFontScale, size, space } from '@/constants/theme';
 
 import { BarFrame } from '../bar/bar-frame';
 import { Chip } from '../ui/chip';
+import { FontScaleLimit } from '../ui/font-scale-limit';
 import { surfaces } from '../ui/surfaces';
 
 interface ToolbarState {
@@ -80,12 +81,12 @@ export function FooterSpacer() {
 function ToolbarContent() {
   const { status, focusedFieldId } = useKeyboardToolbar();
   return (
-    <>
+    <FontScaleLimit value={maxFontScale.compact}>
       <View style={styles.status}>{status}</View>
       {focusedFieldId !== null && (
         <Chip icon="chevron-down" label="Hide keyboard" onPress={() => Keyboard.dismiss()} />
       )}
-    </>
+    </FontScaleLimit>
   );
 }
 

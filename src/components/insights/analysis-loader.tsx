@@ -19,7 +19,11 @@ export function AnalysisLoader({
   children,
 }: LoadedText & { children: RenderAnalysis }) {
   const analysis = useAnalysis(passage, text.wordCount);
-  return analysis ? children({ text, passage, analysis }) : <Spinner label="Counting" />;
+  return analysis ? (
+    children({ text, passage, analysis })
+  ) : (
+    <Spinner label="Counting" detail="A long text takes a moment." />
+  );
 }
 
 /** Loads a text and its analysis for a whole screen. */

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { MESSAGE } from '@/constants/messages';
 import { relativeWidth, size, space } from '@/constants/theme';
+import { useCompactLayout } from '@/hooks/use-compact-layout';
 import { getEchoSpans } from '@/lib/analysis/occurrences';
 import { formatCount, formatNumber } from '@/lib/format/format-count';
 
@@ -19,6 +20,7 @@ import type { AnalyzedText } from './analysis-loader';
 
 export function EchoList({ text, analysis }: AnalyzedText) {
   const [isFiltered, setIsFiltered] = useState(false);
+  const { isVeryNarrow } = useCompactLayout();
   const allItems = analysis.echoes.map((echo, index) => ({ echo, index }));
   const contentItems = allItems.filter(({ echo }) => !echo.isFunctionWord);
   const functionWords = formatCount(allItems.length - contentItems.length, 'function word');
@@ -27,7 +29,7 @@ export function EchoList({ text, analysis }: AnalyzedText) {
     <ListScreen
       overline={text.title}
       title="Echoes"
-      subtitle={`${formatCount(allItems.length, 'word')}, and where each falls in the text`}
+      subtitle={`${formatCount(allItems.length, 'word')}, and where each falls`}
       items={isFiltered ? contentItems : allItems}
       header={
         contentItems.length < allItems.length && (
@@ -43,30 +45,35 @@ export function EchoList({ text, analysis }: AnalyzedText) {
         )
       }
       emptyState={
-        <StatusMessage
-          icon="bar-chart-2"
-          title={isFiltered ? 'Every echo here is a function word' : MESSAGE.noneFound}
-        />
+        isFiltered ? (
+          <StatusMessage icon="filter" title="Every echo here is a function word" />
+        ) : (
+          <StatusMessage
+            icon="bar-chart-2"
+            title={MESSAGE.noneFound}
+            description="No word of five or more letters is used three or more times."
+          />
+        )
       }
       renderItem={({ echo, index }) => (
         <Touchable
           aria-label={`${echo.word} ×${formatNumber(echo.count)}`}
           onPress={() => openOccurrences(text.id, 'echo', index)}
-          style={[surfaces.divided, styles.row]}
+          style={[surfaces.divided, isVeryNarrow ? styles.stackedRow : styles.row]}
         >
-          <AppText variant="prose" numberOfLines={3} style={styles.word}>
+          <AppText variant="prose" numberOfLines={3} style={!isVeryNarrow && styles.word}>
             {echo.word}{' '}
             <AppText variant="captionStrong" tone="echo">
               ×{formatNumber(echo.count)}
             </AppText>
           </AppText>
-          <View style={styles.plot}>
+          <View style={!isVeryNarrow && styles.plot}>
             <DispersionPlot
               spans={getEchoSpans(analysis, echo)}
               textLength={analysis.body.length}
             />
           </View>
-          <Icon name="chevron-right" />
+          {!isVeryNarrow && <Icon name="chevron-right" />}
         </Touchable>
       )}
     />
@@ -76,6 +83,7 @@ export function EchoList({ text, analysis }: AnalyzedText) {
 const styles = StyleSheet.create({
   filter: { alignSelf: 'flex-start', marginBottom: space.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm, minHeight: size.button },
+  stackedRow: { gap: space.xs, paddingTop: space.sm, paddingBottom: space.lg },
   word: { flex: 1 },
   plot: { width: relativeWidth.echoPlot },
 });

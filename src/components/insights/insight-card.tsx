@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { MESSAGE } from '@/constants/messages';
 import { size, space, type ColorName } from '@/constants/theme';
+import { useCompactLayout } from '@/hooks/use-compact-layout';
 import { formatNumber } from '@/lib/format/format-count';
 
 import { AppText } from '../ui/app-text';
@@ -33,6 +34,7 @@ export function InsightCard({
   onPress,
   children,
 }: PropsWithChildren<InsightCardProps>) {
+  const { isVeryNarrow } = useCompactLayout();
   return (
     <Touchable
       aria-label={`${title}, ${formatNumber(count)}, ${rule}`}
@@ -44,7 +46,7 @@ export function InsightCard({
         <AppText
           variant={count > MAX_LARGE_FIGURE ? 'titleMedium' : 'figure'}
           tone={count === 0 ? 'textMuted' : tone}
-          style={styles.count}
+          style={!isVeryNarrow && styles.count}
         >
           {formatNumber(count)}
         </AppText>

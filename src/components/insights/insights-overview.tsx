@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { size, space } from '@/constants/theme';
+import { maxFontScale, size, space } from '@/constants/theme';
 import { getEchoSpans } from '@/lib/analysis/occurrences';
 import {
   isSilence,
@@ -75,7 +75,13 @@ function EchoesCard({ text, analysis }: AnalyzedText) {
       <View style={styles.echoes}>
         {topEchoes.map((echo) => (
           <View key={echo.word} style={styles.echo}>
-            <AppText variant="caption" tone="textMuted" numberOfLines={1} style={styles.word}>
+            <AppText
+              variant="caption"
+              tone="textMuted"
+              numberOfLines={1}
+              maxFontSizeMultiplier={maxFontScale.compact}
+              style={styles.word}
+            >
               {echo.word}
             </AppText>
             <View style={styles.plot}>

@@ -1,6 +1,7 @@
 import { MESSAGE } from '@/constants/messages';
 import { space } from '@/constants/theme';
 import { SILENCE_THRESHOLD, TENSION_THRESHOLD } from '@/lib/analysis/thresholds';
+import type { Analysis } from '@/lib/analysis/types';
 import { formatCount } from '@/lib/format/format-count';
 import type { Span } from '@/lib/text/span';
 
@@ -15,12 +16,22 @@ const LISTS = {
     noun: 'sentence',
     rule: `more than ${TENSION_THRESHOLD} words`,
     tone: 'tension',
+    describeNearest: ({ sentences }: Analysis) =>
+      `The longest sentence has ${formatCount(
+        sentences.reduce((max, { words }) => Math.max(max, words), 0),
+        'word',
+      )}.`,
   },
   silences: {
     title: 'Silences',
     noun: 'paragraph',
     rule: `fewer than ${SILENCE_THRESHOLD} words`,
     tone: 'silence',
+    describeNearest: ({ paragraphs }: Analysis) =>
+      `The shortest paragraph has ${formatCount(
+        paragraphs.reduce((min, { words }) => Math.min(min, words), Infinity),
+        'word',
+      )}.`,
   },
 } as const;
 
@@ -31,7 +42,7 @@ export function LengthList({
   analysis,
   kind,
 }: AnalyzedText & { kind: keyof typeof LISTS }) {
-  const { title, noun, rule, tone } = LISTS[kind];
+  const { title, noun, rule, tone, describeNearest } = LISTS[kind];
   const items: readonly (Span & { words: number })[] = analysis[kind];
 
   return (
@@ -41,7 +52,13 @@ export function LengthList({
       subtitle={`${formatCount(items.length, noun)} of ${rule}`}
       items={items}
       gap={space.md}
-      emptyState={<StatusMessage icon="bar-chart-2" title={MESSAGE.noneFound} />}
+      emptyState={
+        <StatusMessage
+          icon="bar-chart-2"
+          title={MESSAGE.noneFound}
+          description={describeNearest(analysis)}
+        />
+      }
       renderItem={(item) => (
         <SpanCard
           text={text}

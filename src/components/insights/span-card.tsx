@@ -70,7 +70,8 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     justifyContent: 'space-between',
-    gap: space.md,
+    flexWrap: 'wrap',
+    columnGap: space.md,
     marginBottom: space.sm,
   },
   location: { flexShrink: 1 },

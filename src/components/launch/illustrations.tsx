@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { color, corners, size, space } from '@/constants/theme';
+import { color, corners, ringSize, size, space } from '@/constants/theme';
 
 import { BarChart } from '../charts/bar-chart';
 import { DispersionPlot } from '../charts/dispersion-plot';
@@ -11,7 +11,7 @@ import { Emblem } from '../ui/emblem';
 import { surfaces } from '../ui/surfaces';
 
 /** Each line is a list of percentage widths; a negative width is drawn in the accent color. */
-const PLAIN_LINES = [[100], [92], [97], [88], [54]];
+const PLAIN_LINES = [[100], [92], [97], [54]];
 const QUOTED_LINES = [[100], [28, -64], [-48, 48], [60]];
 const BARS = [3, 5, 2, 9, 4, 3, 6, 10, 8, 3, 2, 5, 4, 9, 3, 6, 2, 4, 8, 5, 3, 4].map((length) => ({
   height: length / 10,
@@ -91,6 +91,8 @@ const styles = StyleSheet.create({
   collage: { width: '100%', maxWidth: size.illustration + space.xxl, alignSelf: 'center' },
   backCard: {
     gap: space.md,
+    justifyContent: 'center',
+    height: size.illustrationCard,
     marginRight: space.xxl,
     padding: space.margin,
     paddingBottom: space.xxl + space.xs,
@@ -100,9 +102,11 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,
-    marginLeft: space.xl,
+    minHeight: ringSize.medium.diameter + 2 * (space.lg + size.hairline),
+    marginLeft: space.lg,
     marginTop: -space.margin,
     padding: space.lg,
+    paddingRight: space.sm,
     transform: [{ rotate: '2deg' }],
   },
   line: { flexDirection: 'row', gap: space.xs },

@@ -42,7 +42,9 @@ export function LoadingMark() {
         <AppText variant="titleLarge" style={styles.name}>
           Pilcrow
         </AppText>
-        <AppText tone="textMuted">A close-reading workbench</AppText>
+        <AppText tone="textMuted" style={styles.tagline}>
+          A close-reading workbench
+        </AppText>
       </FadeIn>
     </View>
   );
@@ -51,5 +53,6 @@ export function LoadingMark() {
 const styles = StyleSheet.create({
   container: { ...StyleSheet.absoluteFill, alignItems: 'center' },
   half: { flex: 1, alignItems: 'center', gap: space.xs },
+  tagline: { paddingHorizontal: space.margin, textAlign: 'center' },
   name: { marginTop: space.xxl },
 });

@@ -1,10 +1,11 @@
 import { useState } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Directions, Gesture, GestureDetector } from 'react-native-gesture-handler';
 
-import { size, space } from '@/constants/theme';
+import { space, typography } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useBarLayout } from '@/hooks/use-bar-layout';
+import { useCompactLayout } from '@/hooks/use-compact-layout';
 
 import { AppText } from '../ui/app-text';
 import { Button } from '../ui/button';
@@ -33,6 +34,9 @@ const PAGES = [
   },
 ];
 
+/** Every page reserves this many lines, so that its title does not move between pages. */
+const DESCRIPTION_LINE_COUNT = 3;
+
 interface OnboardingPagesProps {
   error: string | null;
   onStart: () => void;
@@ -41,18 +45,19 @@ interface OnboardingPagesProps {
 export function OnboardingPages({ error, onStart }: OnboardingPagesProps) {
   const [{ pageIndex, direction }, setPage] = useState({ pageIndex: 0, direction: 0 });
   const { bottomOffset } = useBarLayout();
-  const isShort = useWindowDimensions().height < size.shortWindow;
+  const descriptionVariant = useCompactLayout().isShort ? 'body' : 'lead';
   const { title, description, Illustration } = PAGES[pageIndex]!;
   useAnnouncement(title);
 
   function changePage(step: 1 | -1) {
-    if (PAGES[pageIndex + step]) {
-      setPage({ pageIndex: pageIndex + step, direction: step });
-    }
+    setPage((page) =>
+      PAGES[page.pageIndex + step] ? { pageIndex: page.pageIndex + step, direction: step } : page,
+    );
   }
 
   function createFling(flingDirection: number, step: 1 | -1) {
     return Gesture.Fling()
+      .withTestId(step === 1 ? 'next-page' : 'previous-page')
       .direction(flingDirection)
       .runOnJS(true)
       .onStart(() => changePage(step));
@@ -77,7 +82,13 @@ export function OnboardingPages({ error, onStart }: OnboardingPagesProps) {
                 <AppText role="heading" variant="titleLarge">
                   {title}
                 </AppText>
-                <AppText variant={isShort ? 'body' : 'lead'} tone="textMuted">
+                <AppText
+                  variant={descriptionVariant}
+                  tone="textMuted"
+                  style={{
+                    minHeight: DESCRIPTION_LINE_COUNT * typography[descriptionVariant].lineHeight,
+                  }}
+                >
                   {description}
                 </AppText>
               </View>

@@ -4,8 +4,8 @@ import StepIndicator from 'react-native-step-indicator';
 import { color, size } from '@/constants/theme';
 
 const DOT_STYLES = {
-  stepIndicatorSize: size.dot,
-  currentStepIndicatorSize: size.dotCurrent,
+  stepIndicatorSize: size.pageDot,
+  currentStepIndicatorSize: size.pageDot,
   currentStepStrokeWidth: 0,
   separatorStrokeWidth: 0,
   stepIndicatorCurrentColor: color.accent,

@@ -15,7 +15,7 @@ export function RecoveryScreen({ retry }: ErrorBoundaryProps) {
       <StatusMessage
         isError
         title="Something went wrong"
-        description="Your saved texts and Readings are safe. Unfinished work is kept as a draft in the Library."
+        description="Your saved texts and Readings are safe. Unfinished work is kept as a draft."
       >
         <Button icon="refresh-cw" label="Try again" onPress={retry} />
       </StatusMessage>

@@ -24,6 +24,10 @@ export function returnToTabs(): void {
   }
 }
 
+export function openLibrary(): void {
+  router.navigate('/');
+}
+
 export function openNewText(draftId?: string): void {
   router.navigate({ pathname: '/texts/new', params: { draftId } });
 }

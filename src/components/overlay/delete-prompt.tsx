@@ -38,7 +38,10 @@ export function DeletePrompt({
     <>
       <AppText tone="textMuted">{message}</AppText>
       {children}
-      <ErrorMessage message={hasFailed ? MESSAGE.deleteFailed : null} />
+      <ErrorMessage
+        message={hasFailed ? MESSAGE.saveFailed : null}
+        detail="The delete did not finish. Try again."
+      />
       <DialogActions
         confirmLabel={confirmLabel}
         isConfirmDisabled={isConfirmDisabled}

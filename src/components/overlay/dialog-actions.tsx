@@ -38,7 +38,7 @@ const styles = StyleSheet.create({
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, marginTop: space.xs },
   button: {
     flexGrow: 1,
-    minWidth: relativeWidth.pairedButton,
+    minWidth: relativeWidth.dialogButton,
     maxWidth: '100%',
     paddingHorizontal: space.md,
   },

@@ -36,9 +36,9 @@ export function Overlay({
   const isMotionReduced = useReducedMotion();
   const margins = {
     paddingTop: insets.top + space.lg,
-    // Slightly outside the bottom bar, so that a sheet's rounder corners cover it.
-    paddingBottom: bottomOffset - space.xs,
-    paddingHorizontal: sideMargin - space.xs,
+    // Slightly below the bottom bar, so that a sheet's rounder corners cover it.
+    paddingBottom: bottomOffset - space.sm,
+    paddingHorizontal: sideMargin,
   };
 
   return (

@@ -1,21 +1,24 @@
-import { useEffect, useEffectEvent } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { StyleSheet, View, type TextInput } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { color, maxFontScale, space } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/use-announcement';
+import { useCompactLayout } from '@/hooks/use-compact-layout';
 import type { PassageFind } from '@/hooks/use-passage-find';
 import { formatNumber } from '@/lib/format/format-count';
 
 import { AppText } from '../ui/app-text';
 import { Button } from '../ui/button';
+import { FontScaleLimit } from '../ui/font-scale-limit';
 import { IconButton } from '../ui/icon-button';
 import { SearchField } from '../ui/search-field';
 import { surfaces } from '../ui/surfaces';
 
 export function FindBar({ find, onDone }: { find: PassageFind; onDone: () => void }) {
   const insets = useSafeAreaInsets();
+  const { isNarrow } = useCompactLayout();
   const { query, matches, activeIndex, setQuery, stepMatch } = find;
   const hasMatches = matches.length > 0;
   const position = hasMatches
@@ -28,53 +31,49 @@ export function FindBar({ find, onDone }: { find: PassageFind; onDone: () => voi
   const resumeQuery = useEffectEvent(() => query !== '' && setQuery(query));
   useEffect(() => void resumeQuery(), []);
 
+  // On iOS, `autoFocus` would not select that query.
+  const inputRef = useRef<TextInput>(null);
+  useEffect(() => inputRef.current?.focus(), []);
+
   return (
-    <KeyboardStickyView offset={{ opened: insets.bottom }} style={styles.dock}>
-      <View style={[surfaces.divided, styles.bar, { paddingBottom: insets.bottom + space.sm }]}>
-        <View style={styles.field}>
-          <SearchField
-            autoFocus
-            selectTextOnFocus
-            hasIcon={status === null}
-            label="Find in passage"
-            placeholder="Find"
-            submitBehavior="submit"
-            maxFontSizeMultiplier={maxFontScale.compact}
-            value={query}
-            onChangeText={setQuery}
-            onSubmitEditing={() => stepMatch(1)}
-          >
-            <AppText
-              variant="caption"
-              tone="textMuted"
-              maxFontSizeMultiplier={maxFontScale.compact}
-              style={styles.status}
+    <FontScaleLimit value={maxFontScale.compact}>
+      <KeyboardStickyView offset={{ opened: insets.bottom }} style={styles.dock}>
+        <View style={[surfaces.divided, styles.bar, { paddingBottom: insets.bottom + space.sm }]}>
+          <View style={styles.field}>
+            <SearchField
+              ref={inputRef}
+              selectTextOnFocus
+              hasIcon={!isNarrow}
+              label="Find in passage"
+              placeholder="Find"
+              submitBehavior="submit"
+              value={query}
+              onChangeText={setQuery}
+              onSubmitEditing={() => stepMatch(1)}
             >
-              {status}
-            </AppText>
-          </SearchField>
+              <AppText variant="caption" tone="textMuted" style={styles.status}>
+                {status}
+              </AppText>
+            </SearchField>
+          </View>
+          <IconButton
+            icon="chevron-up"
+            label="Previous match"
+            tone="textPrimary"
+            disabled={!hasMatches}
+            onPress={() => stepMatch(-1)}
+          />
+          <IconButton
+            icon="chevron-down"
+            label="Next match"
+            tone="textPrimary"
+            disabled={!hasMatches}
+            onPress={() => stepMatch(1)}
+          />
+          <Button isCompact variant="plain" label="Done" onPress={onDone} />
         </View>
-        {(status === null || hasMatches) && (
-          <>
-            <IconButton
-              icon="chevron-up"
-              label="Previous match"
-              tone="textPrimary"
-              disabled={!hasMatches}
-              onPress={() => stepMatch(-1)}
-            />
-            <IconButton
-              icon="chevron-down"
-              label="Next match"
-              tone="textPrimary"
-              disabled={!hasMatches}
-              onPress={() => stepMatch(1)}
-            />
-          </>
-        )}
-        <Button isCompact variant="plain" label="Done" onPress={onDone} />
-      </View>
-    </KeyboardStickyView>
+      </KeyboardStickyView>
+    </FontScaleLimit>
   );
 }
 
@@ -85,7 +84,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     padding: space.sm,
     paddingLeft: space.md,
-    backgroundColor: color.surfaceRaised,
+    backgroundColor: color.surface,
   },
   field: { flex: 1 },
   status: { paddingRight: space.md },

@@ -4,8 +4,8 @@ import { StyleSheet, Text, View } from 'react-native';
 import { color, passageScale, relativeWidth, space, typography } from '@/constants/theme';
 import { findWords } from '@/lib/analysis/words';
 import type { PassageRow } from '@/lib/passage/build-passage';
-import { splitIntoSegments, type Mark, type Segment } from '@/lib/passage/segments';
-import { doSpansOverlap, type Span } from '@/lib/text/span';
+import { splitIntoSegments, type Segment } from '@/lib/passage/segments';
+import { doSpansOverlap, sliceSpans, type Span } from '@/lib/text/span';
 
 import { highlightStyles } from '../ui/highlighted-text';
 import { ParagraphMargin, VerseMargin } from './margins';
@@ -20,7 +20,9 @@ interface PassageLineProps extends PassageLineHandlers {
   body: string;
   row: PassageRow;
   fontSize: number;
-  highlights: readonly Span[];
+  evidenceSpans: readonly Span[];
+  /** The matches of Find, which replace the evidence while there is a query. */
+  matches: readonly Span[] | null;
   isParagraphCited: boolean;
   /** The part of the active span inside this row. Numbers, so that unchanged rows are skipped. */
   activeStart: number;
@@ -35,7 +37,8 @@ export const PassageLine = memo(function PassageLine({
   body,
   row,
   fontSize,
-  highlights,
+  evidenceSpans,
+  matches,
   isParagraphCited,
   activeStart,
   activeEnd,
@@ -43,10 +46,11 @@ export const PassageLine = memo(function PassageLine({
   onSegmentLongPress,
   onAccessibilityAction,
 }: PassageLineProps) {
-  const rowHighlights: Mark[] = highlights.filter((span) => doSpansOverlap(span, row));
+  const rowEvidence = evidenceSpans.filter((span) => doSpansOverlap(span, row));
+  const highlights = matches ? sliceSpans(matches, row) : rowEvidence;
   const activeMarks =
     activeStart < activeEnd ? [{ start: activeStart, end: activeEnd, isActive: true }] : [];
-  const segments = splitIntoSegments(row, [...rowHighlights, ...activeMarks], findWords(body, row));
+  const segments = splitIntoSegments(row, [...highlights, ...activeMarks], findWords(body, row));
   const lineScale = row.isVerse ? passageScale.verseLineHeight : passageScale.lineHeight;
   const lineHeight = Math.round(fontSize * lineScale);
 
@@ -58,14 +62,14 @@ export const PassageLine = memo(function PassageLine({
       <View
         accessible
         accessibilityActions={
-          rowHighlights.length > 0 ? [SELECT_ACTION, READINGS_ACTION] : [SELECT_ACTION]
+          rowEvidence.length > 0 ? [SELECT_ACTION, READINGS_ACTION] : [SELECT_ACTION]
         }
         onAccessibilityAction={({ nativeEvent }) =>
           onAccessibilityAction(nativeEvent.actionName, row)
         }
         style={styles.content}
       >
-        <Text style={[styles.text, { fontSize, lineHeight }]}>
+        <Text lineBreakStrategyIOS="push-out" style={[styles.text, { fontSize, lineHeight }]}>
           {segments.map((segment, index) => (
             <Text
               key={index}

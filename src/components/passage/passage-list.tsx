@@ -41,7 +41,7 @@ interface PassageListProps extends PassageScrollProps {
   /** Appears above the rows. */
   hint?: ReactNode;
   evidenceSpans: readonly Span[];
-  highlights: readonly Span[];
+  matches: readonly Span[] | null;
   activeSpan: Span | null;
   extraClearance: number;
   /** Each must keep its identity, so that rows do not render again. */
@@ -58,7 +58,7 @@ export function PassageList({
   onOffsetChange,
   hint,
   evidenceSpans,
-  highlights,
+  matches,
   activeSpan,
   extraClearance,
   handlers,
@@ -126,7 +126,8 @@ export function PassageList({
               body={body}
               row={row}
               fontSize={fontSize}
-              highlights={highlights}
+              evidenceSpans={evidenceSpans}
+              matches={matches}
               isParagraphCited={citedParagraphs.has(row.paragraphIndex)}
               activeStart={isActive ? Math.max(activeSpan.start, row.start) : 0}
               activeEnd={isActive ? Math.min(activeSpan.end, row.end) : 0}

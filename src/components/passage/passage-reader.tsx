@@ -1,5 +1,6 @@
 import { useMemo, useState, type ReactNode } from 'react';
 
+import { useAndroidBack } from '@/hooks/use-android-back';
 import { useTemporaryMark } from '@/hooks/use-temporary-mark';
 import { getAllEvidence, getFoundSpans } from '@/lib/evidence/citations';
 import type { Passage } from '@/lib/passage/build-passage';
@@ -40,6 +41,11 @@ export function PassageReader({
     null,
   );
 
+  const { isFindOpen, onFindClose } = viewProps;
+  useAndroidBack(isFindOpen || selection !== null, () =>
+    isFindOpen ? onFindClose() : setSelection(null),
+  );
+
   function startSelection(word: Span) {
     setPressedEvidence(null);
     setSelection(selectWord(passage, null, word));
@@ -55,7 +61,7 @@ export function PassageReader({
         evidenceSpans={evidenceSpans}
         selection={selection}
         confirmLabel="Use as evidence"
-        hint={!viewProps.isFindOpen && <SelectionHint hasSelection={selection !== null} />}
+        hint={!isFindOpen && <SelectionHint hasSelection={selection !== null} />}
         idleBar={bottomBar}
         onSelectionChange={setSelection}
         onConfirm={() => setIsCiting(true)}

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { space } from '@/constants/theme';
+import { maxFontScale, space } from '@/constants/theme';
 import type { Span } from '@/lib/text/span';
 
 import { ActionBar } from '../bar/action-bar';
@@ -25,7 +25,13 @@ export function PassageScreen({ text, passage, target, isTargetSelected }: Passa
 
   return (
     <Screen>
-      <AppText role="heading" variant="titleCompact" numberOfLines={1} style={styles.title}>
+      <AppText
+        role="heading"
+        variant="titleCompact"
+        numberOfLines={1}
+        maxFontSizeMultiplier={maxFontScale.title}
+        style={styles.title}
+      >
         {text.title}
       </AppText>
       <PassageReader

@@ -103,7 +103,7 @@ export function PassageView({
         ref={listRef}
         passage={passage}
         evidenceSpans={evidenceSpans}
-        highlights={isFinding ? find.matches : evidenceSpans}
+        matches={isFinding ? find.matches : null}
         activeSpan={
           isFinding ? (find.matches[find.activeIndex] ?? null) : (selection ?? markedSpan)
         }

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { MAX_LENGTH } from '@/constants/limits';
 import { size, space } from '@/constants/theme';
@@ -25,6 +25,7 @@ export function EvidenceInputs({
   onAddQuote,
   onOpenPicker,
 }: EvidenceInputsProps) {
+  const { fontScale } = useWindowDimensions();
   const pendingQuote = useFormValue(form, (fields) => fields.pendingQuote);
 
   function handleChangeText(value: string) {
@@ -51,7 +52,7 @@ export function EvidenceInputs({
         onChangeText={handleChangeText}
         onSubmitEditing={onAddQuote}
         frameStyle={styles.quoteFrame}
-        style={styles.quote}
+        style={[styles.quote, { maxHeight: size.growingField * fontScale }]}
       >
         <Button
           variant="plain"
@@ -68,6 +69,6 @@ export function EvidenceInputs({
 
 const styles = StyleSheet.create({
   inputs: { gap: space.sm },
-  quote: { maxHeight: size.growingField, paddingTop: space.md, paddingBottom: space.md },
+  quote: { paddingTop: space.md, paddingBottom: space.md },
   quoteFrame: { paddingRight: space.sm },
 });

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { color, space } from '@/constants/theme';
+import { useCompactLayout } from '@/hooks/use-compact-layout';
 import { countFlaggedLines } from '@/lib/evidence/citations';
 import { formatCount, formatNumber } from '@/lib/format/format-count';
 import type { Reading } from '@/lib/records';
@@ -23,6 +24,7 @@ interface ReadingCardProps extends TouchableProps {
 
 export function ReadingCard({ reading, textTitle, badge, ...rest }: ReadingCardProps) {
   const { id, title, hypothesis, confidence, evidence } = reading;
+  const { isVeryNarrow } = useCompactLayout();
   const flaggedCount = countFlaggedLines(evidence);
   const evidenceLabel = formatCount(evidence.length, 'evidence line');
   const flaggedLabel = flaggedCount > 0 ? `${formatNumber(flaggedCount)} not found` : undefined;
@@ -32,11 +34,18 @@ export function ReadingCard({ reading, textTitle, badge, ...rest }: ReadingCardP
     <Touchable
       aria-label={labels.filter(Boolean).join(', ')}
       onPress={() => openReading(id)}
-      style={[surfaces.card, styles.card, badge && styles.chosen]}
+      style={[
+        surfaces.card,
+        isVeryNarrow ? styles.stackedCard : styles.card,
+        badge && styles.chosen,
+      ]}
       {...rest}
     >
-      <ConfidenceRing confidence={confidence} />
-      <View style={styles.content}>
+      <View style={[styles.marks, isVeryNarrow && styles.stackedMarks]}>
+        <ConfidenceRing confidence={confidence} />
+        {badge}
+      </View>
+      <View style={[styles.content, !isVeryNarrow && styles.column]}>
         <AppText variant="titleSmall" numberOfLines={3}>
           {title}
         </AppText>
@@ -56,14 +65,17 @@ export function ReadingCard({ reading, textTitle, badge, ...rest }: ReadingCardP
           {flaggedLabel && <IconCaption icon="alert-circle" tone="danger" text={flaggedLabel} />}
         </View>
       </View>
-      {badge && <View>{badge}</View>}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', gap: space.lg },
+  stackedCard: { gap: space.sm },
+  stackedMarks: { flexDirection: 'row' },
   chosen: { borderColor: color.accent, backgroundColor: color.accentSurface },
-  content: { flex: 1, gap: space.xxs },
+  marks: { alignItems: 'center', gap: space.md },
+  content: { gap: space.xxs },
+  column: { flex: 1 },
   counts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md, marginTop: space.xs },
 });

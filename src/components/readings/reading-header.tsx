@@ -2,6 +2,7 @@ import { useNavigation } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
 import { space } from '@/constants/theme';
+import { useCompactLayout } from '@/hooks/use-compact-layout';
 import { formatNumber } from '@/lib/format/format-count';
 import type { Reading } from '@/lib/records';
 import { useText } from '@/store/selectors';
@@ -14,12 +15,16 @@ import { SectionLabel } from '../ui/section-label';
 import { surfaces } from '../ui/surfaces';
 import { Touchable } from '../ui/touchable';
 
-const LONG_TITLE_LENGTH = 48;
+/** A longer title takes the full width, and the confidence goes under it. */
+const MAX_PAIRED_TITLE_LENGTH = { regular: 48, narrow: 32 };
 
 /** Everything in Reading Detail above the evidence lines. */
 export function ReadingHeader({ reading }: { reading: Reading }) {
   const textTitle = useText(reading.textId)?.title;
   const navigation = useNavigation();
+  const { isNarrow, isVeryNarrow } = useCompactLayout();
+  const isStacked =
+    isVeryNarrow || reading.title.length > MAX_PAIRED_TITLE_LENGTH[isNarrow ? 'narrow' : 'regular'];
 
   // A second Text Detail could edit the text under the Insight lists of the first.
   function showText() {
@@ -37,16 +42,26 @@ export function ReadingHeader({ reading }: { reading: Reading }) {
         </AppText>
         <Icon name="chevron-right" size="small" tone="accent" />
       </Touchable>
-      <View style={styles.titleRow}>
-        <AppText
-          role="heading"
-          variant={reading.title.length > LONG_TITLE_LENGTH ? 'titleDialog' : 'titleMedium'}
-          style={styles.title}
-        >
-          {reading.title}
-        </AppText>
-        <ConfidenceRing size="large" confidence={reading.confidence} />
-      </View>
+      {isStacked ? (
+        <>
+          <AppText role="heading" variant="titleDialog">
+            {reading.title}
+          </AppText>
+          <View style={styles.confidenceRow}>
+            <ConfidenceRing confidence={reading.confidence} />
+            <AppText aria-hidden tone="textMuted">
+              confidence
+            </AppText>
+          </View>
+        </>
+      ) : (
+        <View style={styles.titleRow}>
+          <AppText role="heading" variant="titleMedium" style={styles.title}>
+            {reading.title}
+          </AppText>
+          <ConfidenceRing size="large" confidence={reading.confidence} />
+        </View>
+      )}
       <SectionLabel style={styles.hypothesisLabel}>Hypothesis</SectionLabel>
       <AppText selectable variant="passage" tone="textPassage">
         {reading.hypothesis}
@@ -63,6 +78,7 @@ const styles = StyleSheet.create({
   textTitle: { flexShrink: 1 },
   titleRow: { flexDirection: 'row', alignItems: 'flex-start', gap: space.lg },
   title: { flex: 1, alignSelf: 'center' },
+  confidenceRow: { flexDirection: 'row', alignItems: 'center', gap: space.md, marginTop: space.lg },
   hypothesisLabel: { marginTop: space.xl, marginBottom: space.sm },
   evidenceLabel: { marginTop: space.xl, paddingTop: space.xl, marginBottom: space.lg },
 });

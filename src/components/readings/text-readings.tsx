@@ -25,7 +25,7 @@ export function TextReadings({ textId, ...scrollProps }: { textId: string } & Li
       <StatusMessage
         icon="feather"
         title="No Readings yet"
-        description="A Reading is a hypothesis about this text, with the lines that support it."
+        description="A Reading is your hypothesis, backed by lines from the text."
       >
         <Button icon="plus" label="Write one" onPress={() => openNewReading(textId)} />
       </StatusMessage>

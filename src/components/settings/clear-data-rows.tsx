@@ -66,7 +66,8 @@ export function ClearDataRows() {
       />
       {dialog === 'readings' && (
         <ClearDialog
-          action="Clear all Readings"
+          title="Clear all Readings?"
+          confirmLabel="Clear Readings"
           contents={readingContents}
           onClear={() => store.clearReadings().then(() => finishClear('Readings cleared'))}
           onClose={() => setDialog(null)}
@@ -74,7 +75,8 @@ export function ClearDataRows() {
       )}
       {dialog === 'library' && (
         <ClearDialog
-          action="Clear library"
+          title="Clear library?"
+          confirmLabel="Clear library"
           contents={libraryContents}
           onClear={() => store.clearLibrary().then(() => finishClear('Library cleared'))}
           onClose={() => setDialog(null)}

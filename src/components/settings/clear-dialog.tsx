@@ -9,8 +9,9 @@ import { Input } from '../ui/input';
 import { surfaces } from '../ui/surfaces';
 
 interface ClearDialogProps {
-  action: string;
-  /** What the action removes, with counts. */
+  title: string;
+  confirmLabel: string;
+  /** What `onClear` removes, with counts. */
   contents: string;
   onClear: () => Promise<void>;
   onClose: () => void;
@@ -18,14 +19,14 @@ interface ClearDialogProps {
 
 const CONFIRMATION_WORD = 'DELETE';
 
-export function ClearDialog({ action, contents, onClear, onClose }: ClearDialogProps) {
+export function ClearDialog({ title, confirmLabel, contents, onClear, onClose }: ClearDialogProps) {
   const [confirmation, setConfirmation] = useState('');
 
   return (
-    <Overlay kind="dialog" title={`${action}?`} onClose={onClose}>
+    <Overlay kind="dialog" title={title} onClose={onClose}>
       <DeletePrompt
         message={`This deletes ${contents} for good. Type ${CONFIRMATION_WORD} to confirm.`}
-        confirmLabel={action}
+        confirmLabel={confirmLabel}
         isConfirmDisabled={confirmation.trim() !== CONFIRMATION_WORD}
         onDelete={onClear}
         onCancel={onClose}

@@ -3,26 +3,21 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 
 import { duration, maxFontScale, space } from '@/constants/theme';
+import { useCompactLayout } from '@/hooks/use-compact-layout';
 import { formatCount } from '@/lib/format/format-count';
 import type { TextSummary } from '@/lib/records';
-import { createExcerpt } from '@/lib/text/excerpt';
 
 import { AppText } from '../ui/app-text';
 import { FadeIn } from '../ui/fade-in';
+import { FontScaleLimit } from '../ui/font-scale-limit';
 
-/** A longer author is cut, so that the header leaves room for the passage. */
-const MAX_AUTHOR_LENGTH = 48;
+/** A longer title is set smaller, so that the header leaves room for the passage. */
+const LONG_TITLE_LENGTH = 40;
 
 /** The title, author and word count, or the title alone on one line. Its height animates. */
 export function TextHeader({ text, isCollapsed }: { text: TextSummary; isCollapsed: boolean }) {
   const [contentHeight, setContentHeight] = useState<number | null>(null);
   const transitionDuration = useReducedMotion() ? 0 : duration.fade;
-  const details = [
-    createExcerpt(text.author, MAX_AUTHOR_LENGTH),
-    formatCount(text.wordCount, 'word'),
-  ]
-    .filter(Boolean)
-    .join(' · ');
 
   return (
     <Animated.View
@@ -40,29 +35,56 @@ export function TextHeader({ text, isCollapsed }: { text: TextSummary; isCollaps
         // Out of flow once measured, so that the animated height does not constrain the text.
         style={[styles.content, contentHeight !== null && styles.measuredContent]}
       >
-        {isCollapsed ? (
-          <FadeIn key="collapsed">
-            <AppText
-              role="heading"
-              variant="titleCompact"
-              numberOfLines={1}
-              style={styles.collapsedTitle}
-            >
-              {text.title}
-            </AppText>
-          </FadeIn>
-        ) : (
-          <FadeIn key="expanded" style={styles.expanded}>
-            <AppText role="heading" variant="titleMedium" numberOfLines={3} style={styles.title}>
-              {text.title}
-            </AppText>
-            <AppText tone="textMuted" maxFontSizeMultiplier={maxFontScale.title}>
-              {details}
-            </AppText>
-          </FadeIn>
-        )}
+        <FontScaleLimit value={maxFontScale.title}>
+          {isCollapsed ? (
+            <FadeIn>
+              <AppText
+                role="heading"
+                variant="titleCompact"
+                numberOfLines={1}
+                style={styles.collapsedTitle}
+              >
+                {text.title}
+              </AppText>
+            </FadeIn>
+          ) : (
+            <ExpandedTitle text={text} />
+          )}
+        </FontScaleLimit>
       </View>
     </Animated.View>
+  );
+}
+
+function ExpandedTitle({ text: { title, author, wordCount } }: { text: TextSummary }) {
+  const { isShort } = useCompactLayout();
+  const wordsLabel = formatCount(wordCount, 'word');
+
+  return (
+    <FadeIn style={styles.expanded}>
+      <AppText
+        role="heading"
+        variant={title.length > LONG_TITLE_LENGTH ? 'titleDialog' : 'titleMedium'}
+        numberOfLines={isShort ? 2 : 3}
+      >
+        {title}
+      </AppText>
+      <View style={styles.details}>
+        {author !== '' && (
+          <>
+            <AppText tone="textMuted" numberOfLines={1} style={styles.author}>
+              {author}
+            </AppText>
+            <AppText aria-hidden tone="textMuted">
+              ·
+            </AppText>
+          </>
+        )}
+        <AppText tone="textMuted" style={styles.wordCount}>
+          {wordsLabel}
+        </AppText>
+      </View>
+    </FadeIn>
   );
 }
 
@@ -71,7 +93,8 @@ const styles = StyleSheet.create({
   content: { paddingHorizontal: space.margin, paddingVertical: space.sm },
   measuredContent: { position: 'absolute', left: 0, right: 0 },
   collapsedTitle: { textAlign: 'center' },
-  // The padding keeps descenders inside the box that `numberOfLines` clips to.
-  title: { paddingBottom: space.xxs },
+  details: { flexDirection: 'row', gap: space.xs },
+  author: { flexShrink: 1 },
+  wordCount: { flexShrink: 0 },
   expanded: { paddingVertical: space.xs },
 });

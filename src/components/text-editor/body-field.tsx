@@ -7,6 +7,7 @@ import type { TextForm } from '@/lib/form/text-form';
 import { validateTextFields } from '@/lib/validation/text-fields';
 
 import { FormField } from '../form/form-field';
+import { GradientFill } from '../ui/gradient-fill';
 
 export const BODY_FIELD_ID = 'passage-text';
 
@@ -31,10 +32,13 @@ export function BodyField({ form, hasSubmitted }: { form: TextForm; hasSubmitted
       error={error}
       onChangeText={(value) => form.setFields({ body: value })}
       style={styles.input}
-    />
+    >
+      <GradientFill name="topEdge" style={styles.topEdge} />
+    </FormField>
   );
 }
 
 const styles = StyleSheet.create({
   input: { paddingTop: space.lg, paddingBottom: space.lg, color: color.textPassage },
+  topEdge: { bottom: 'auto', height: space.lg },
 });

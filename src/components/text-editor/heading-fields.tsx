@@ -1,14 +1,16 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { MAX_LENGTH } from '@/constants/limits';
 import { color, maxFontScale, size, space } from '@/constants/theme';
+import { useCompactLayout } from '@/hooks/use-compact-layout';
 import { useFormValue } from '@/hooks/use-form-value';
 import type { TextForm } from '@/lib/form/text-form';
 
 import { FormField } from '../form/form-field';
 import { useKeyboardToolbar } from '../form/keyboard-toolbar';
 import { TitleField } from '../form/title-field';
+import { FontScaleLimit } from '../ui/font-scale-limit';
 import { IconCaption } from '../ui/icon-caption';
 import { BODY_FIELD_ID } from './body-field';
 
@@ -17,34 +19,35 @@ export function HeadingFields({ form }: { form: TextForm }) {
   const title = useFormValue(form, (fields) => fields.title);
   const author = useFormValue(form, (fields) => fields.author);
   const hasBody = useFormValue(form, (fields) => fields.body !== '');
-  const { height, fontScale } = useWindowDimensions();
+  const { isShort } = useCompactLayout();
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const isBodyFocused = useKeyboardToolbar().focusedFieldId === BODY_FIELD_ID;
 
-  if (isKeyboardVisible && isBodyFocused && height / fontScale < size.shortWindow) {
+  if (isKeyboardVisible && isBodyFocused && isShort) {
     return null;
   }
   return (
-    <View style={styles.fields}>
-      <TitleField
-        maxLength={MAX_LENGTH.textTitle}
-        value={title}
-        onChangeText={(value) => form.setFields({ title: value })}
-      />
-      {hasBody && title.trim() === '' && (
-        <IconCaption icon="info" tone="accent" text="Enter a title to save this text" />
-      )}
-      <FormField
-        label="Author"
-        placeholder="Author (optional)"
-        autoCapitalize="words"
-        autoCorrect={false}
-        maxFontSizeMultiplier={maxFontScale.title}
-        limit={{ name: 'Author', maxLength: MAX_LENGTH.author }}
-        value={author}
-        onChangeText={(value) => form.setFields({ author: value })}
-      />
-    </View>
+    <FontScaleLimit value={maxFontScale.title}>
+      <View style={styles.fields}>
+        <TitleField
+          maxLength={MAX_LENGTH.textTitle}
+          value={title}
+          onChangeText={(value) => form.setFields({ title: value })}
+        />
+        {hasBody && title.trim() === '' && (
+          <IconCaption icon="info" tone="accent" text="Enter a title to save this text" />
+        )}
+        <FormField
+          label="Author"
+          placeholder="Author (optional)"
+          autoCapitalize="words"
+          autoCorrect={false}
+          limit={{ name: 'Author', maxLength: MAX_LENGTH.author }}
+          value={author}
+          onChangeText={(value) => form.setFields({ author: value })}
+        />
+      </View>
+    </FontScaleLimit>
   );
 }
 

@@ -64,7 +64,7 @@ export function JoinLinesOffer({ form }: { form: TextForm }) {
     );
   }
   return isWrapped ? (
-    <Notice icon="align-left" message="These lines break mid-sentence" style={styles.notice}>
+    <Notice icon="align-left" message="Lines break mid-sentence" style={styles.notice}>
       <Button isCompact variant="plain" label="Join lines" onPress={applyJoin} />
     </Notice>
   ) : null;

@@ -9,9 +9,11 @@ import { formatNumber } from '@/lib/format/format-count';
 import type { AnalyzedText } from '../insights/analysis-loader';
 import { openOccurrences } from '../navigation/routes';
 import { AppText } from '../ui/app-text';
+import { Emblem } from '../ui/emblem';
 import { GradientFill } from '../ui/gradient-fill';
 import { SectionLabel } from '../ui/section-label';
 import { StatusMessage } from '../ui/status-message';
+import { surfaces } from '../ui/surfaces';
 import { Touchable } from '../ui/touchable';
 import { VirtualList, type ListScrollProps } from '../ui/virtual-list';
 import { WebChart } from './web-chart';
@@ -32,7 +34,7 @@ export function NameList({
       <StatusMessage
         icon="users"
         title="No capitalized names found."
-        description="A name is a capitalized word that appears at least once in mid-sentence."
+        description="A name is a capitalized word that appears inside a sentence."
       />
     );
   }
@@ -47,6 +49,16 @@ export function NameList({
           {web && <WebChart web={web} onNamePress={openName} />}
           <SectionLabel style={styles.heading}>Names by mentions</SectionLabel>
         </>
+      }
+      ListFooterComponent={
+        web ? null : (
+          <View style={[surfaces.card, styles.note]}>
+            <Emblem icon="users" size="small" />
+            <AppText variant="caption" tone="textMuted" style={styles.name}>
+              A web is drawn here once three names each appear twice, and some share a paragraph.
+            </AppText>
+          </View>
+        )
       }
       renderItem={({ item }) => (
         <Touchable
@@ -75,6 +87,7 @@ export function NameList({
 
 const styles = StyleSheet.create({
   heading: { marginVertical: space.sm },
+  note: { flexDirection: 'row', alignItems: 'center', gap: space.lg, marginTop: space.lg },
   row: { gap: space.xxs, paddingTop: space.xs, paddingBottom: space.md },
   labels: { flexDirection: 'row', alignItems: 'baseline', gap: space.md },
   name: { flex: 1 },

@@ -1,8 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
-import { space } from '@/constants/theme';
+import { maxFontScale, space } from '@/constants/theme';
 
 import { Chip } from '../ui/chip';
+import { FontScaleLimit } from '../ui/font-scale-limit';
+import { TAB_LIST_PROPS } from '../ui/tab-list-props';
 
 const THREADS = ['Character Web', 'Event Timeline'] as const;
 
@@ -16,18 +18,20 @@ export function ThreadSwitch({
   onSelect: (thread: Thread) => void;
 }) {
   return (
-    <View role="tablist" style={styles.chips}>
-      {THREADS.map((thread) => (
-        <Chip
-          key={thread}
-          role="tab"
-          aria-selected={thread === selected}
-          label={thread}
-          isActive={thread === selected}
-          onPress={() => onSelect(thread)}
-        />
-      ))}
-    </View>
+    <FontScaleLimit value={maxFontScale.compact}>
+      <View {...TAB_LIST_PROPS} style={styles.chips}>
+        {THREADS.map((thread) => (
+          <Chip
+            key={thread}
+            role="tab"
+            aria-selected={thread === selected}
+            label={thread}
+            isActive={thread === selected}
+            onPress={() => onSelect(thread)}
+          />
+        ))}
+      </View>
+    </FontScaleLimit>
   );
 }
 

@@ -16,12 +16,13 @@ interface ButtonProps extends TouchableProps {
   isCompact?: boolean;
 }
 
-const TONES: Record<ButtonVariant, ColorName> = {
+const TONES: Record<ButtonVariant | 'inactive', ColorName> = {
   primary: 'onAccent',
   secondary: 'textPrimary',
   outline: 'accent',
   danger: 'onAccent',
   plain: 'accent',
+  inactive: 'textMuted',
 };
 
 export function Button({
@@ -32,14 +33,17 @@ export function Button({
   style,
   ...rest
 }: ButtonProps) {
-  const tone = TONES[variant];
+  // A dimmed fill turns muddy and hides its label, so a disabled filled button is grey.
+  const isFilled = variant === 'primary' || variant === 'danger';
+  const appearance = rest.disabled && isFilled ? 'inactive' : variant;
+  const tone = TONES[appearance];
   return (
     <Touchable
       aria-label={label}
-      style={[styles.button, isCompact && styles.compact, styles[variant], style]}
+      style={[styles.button, isCompact && styles.compact, styles[appearance], style]}
       {...rest}
     >
-      {variant === 'primary' && <GradientFill name="accent" />}
+      {appearance === 'primary' && <GradientFill name="accent" />}
       {icon && <Icon name={icon} tone={tone} size={isCompact ? 'small' : 'medium'} />}
       <AppText variant={isCompact ? 'buttonSmall' : 'button'} tone={tone} style={styles.label}>
         {label}
@@ -65,6 +69,7 @@ const styles = StyleSheet.create({
   secondary: { borderWidth: size.hairline, borderColor: color.borderStrong },
   outline: { borderWidth: size.hairline, borderColor: color.accentBorder },
   danger: { backgroundColor: color.danger },
+  inactive: { opacity: 1, backgroundColor: color.border },
   plain: { paddingHorizontal: space.sm },
   label: { flexShrink: 1, textAlign: 'center' },
 });

@@ -1,7 +1,9 @@
-import type { Ref } from 'react';
+import { use, type Ref } from 'react';
 import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { color, size, typography, type TypographyName } from '@/constants/theme';
+
+import { FontScaleLimit } from './font-scale-limit';
 
 export interface InputProps extends TextInputProps {
   ref?: Ref<TextInput>;
@@ -14,8 +16,10 @@ const SELECTION_COLOR = Platform.OS === 'ios' ? color.accent : color.accentBorde
 /** A TextInput in the theme's type and colors, without a frame. */
 export function Input({ variant = 'control', style, ...rest }: InputProps) {
   const { fontFamily, fontSize, lineHeight } = typography[variant];
+  const scaleLimit = use(FontScaleLimit);
   return (
     <TextInput
+      maxFontSizeMultiplier={scaleLimit}
       keyboardAppearance="dark"
       placeholderTextColor={color.textMuted}
       cursorColor={color.accent}

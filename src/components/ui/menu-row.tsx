@@ -16,7 +16,8 @@ interface MenuRowProps extends Omit<TouchableProps, 'style'> {
 }
 
 export function MenuRow({ icon, label, detail, isDestructive, isInset, ...rest }: MenuRowProps) {
-  const tone = isDestructive ? 'danger' : 'textPrimary';
+  const enabledTone = isDestructive ? 'danger' : 'textPrimary';
+  const tone = rest.disabled ? 'textMuted' : enabledTone;
   return (
     <Touchable
       aria-label={label}
@@ -35,7 +36,7 @@ export function MenuRow({ icon, label, detail, isDestructive, isInset, ...rest }
           </AppText>
         )}
       </View>
-      <Icon name="chevron-right" />
+      {!rest.disabled && <Icon name="chevron-right" />}
     </Touchable>
   );
 }
@@ -47,6 +48,8 @@ const styles = StyleSheet.create({
     gap: space.lg,
     minHeight: size.button,
     paddingVertical: space.md,
+    // A disabled row stays legible, since its detail gives the reason.
+    opacity: 1,
   },
   inset: { paddingHorizontal: space.lg },
   labels: { flex: 1, gap: space.xxs },

@@ -1,10 +1,11 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { color, corners, size, space } from '@/constants/theme';
+import { color, corners, maxFontScale, size, space } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/use-announcement';
 
 import { AppText } from './app-text';
+import { FontScaleLimit } from './font-scale-limit';
 import { Icon, type IconName } from './icon';
 
 interface NoticeProps {
@@ -24,13 +25,15 @@ export function Notice({
 }: PropsWithChildren<NoticeProps>) {
   useAnnouncement(message);
   return (
-    <View style={[styles.notice, isError && styles.error, style]}>
-      <Icon name={isError ? 'alert-circle' : icon} tone={isError ? 'danger' : 'accent'} />
-      <AppText role={isError ? 'alert' : undefined} variant="caption" style={styles.message}>
-        {message}
-      </AppText>
-      {children}
-    </View>
+    <FontScaleLimit value={maxFontScale.title}>
+      <View style={[styles.notice, isError && styles.error, style]}>
+        <Icon name={isError ? 'alert-circle' : icon} tone={isError ? 'danger' : 'accent'} />
+        <AppText role={isError ? 'alert' : undefined} variant="caption" style={styles.message}>
+          {message}
+        </AppText>
+        {children}
+      </View>
+    </FontScaleLimit>
   );
 }
 

@@ -45,6 +45,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: space.md,
   },
-  // The padding keeps descenders inside the box that `numberOfLines` clips to.
-  title: { flexShrink: 1, maxWidth: '100%', paddingBottom: space.xs },
+  title: { flexShrink: 1, maxWidth: '100%', marginBottom: space.xxs },
 });

@@ -1,5 +1,5 @@
 import type { PropsWithChildren } from 'react';
-import { StyleSheet, View, type TextInputProps } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { MAX_LENGTH } from '@/constants/limits';
 import { size, space } from '@/constants/theme';
@@ -7,10 +7,10 @@ import { useLengthLimit } from '@/hooks/use-length-limit';
 
 import { ErrorMessage } from './error-message';
 import { Icon } from './icon';
-import { Input } from './input';
+import { Input, type InputProps } from './input';
 import { surfaces } from './surfaces';
 
-interface SearchFieldProps extends TextInputProps {
+interface SearchFieldProps extends InputProps {
   label: string;
   value: string;
   hasIcon?: boolean;
@@ -27,7 +27,11 @@ export function SearchField({
   children,
   ...rest
 }: PropsWithChildren<SearchFieldProps>) {
-  const { limitMessage, handleChangeText } = useLengthLimit(rest.value, QUERY_LIMIT, onChangeText);
+  const { limitMessage, limitDetail, handleChangeText } = useLengthLimit(
+    rest.value,
+    QUERY_LIMIT,
+    onChangeText,
+  );
 
   return (
     <View style={styles.container}>
@@ -44,7 +48,7 @@ export function SearchField({
         />
         {children}
       </View>
-      <ErrorMessage message={limitMessage} />
+      <ErrorMessage message={limitMessage} detail={limitDetail} />
     </View>
   );
 }

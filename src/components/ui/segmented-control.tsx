@@ -4,6 +4,7 @@ import { color, corners, maxFontScale, space } from '@/constants/theme';
 
 import { AppText } from './app-text';
 import { surfaces } from './surfaces';
+import { TAB_LIST_PROPS } from './tab-list-props';
 import { Touchable } from './touchable';
 
 interface SegmentedControlProps<Option extends string> {
@@ -18,7 +19,7 @@ export function SegmentedControl<Option extends string>({
   onSelect,
 }: SegmentedControlProps<Option>) {
   return (
-    <View role="tablist" style={[surfaces.field, styles.control]}>
+    <View {...TAB_LIST_PROPS} style={[surfaces.field, styles.control]}>
       {options.map((option) => (
         <Touchable
           key={option}
@@ -45,7 +46,13 @@ export function SegmentedControl<Option extends string>({
 
 const styles = StyleSheet.create({
   control: { flexDirection: 'row', paddingHorizontal: space.xs },
-  segment: { flexGrow: 1, flexShrink: 1, alignItems: 'center', justifyContent: 'center' },
+  segment: {
+    flexGrow: 1,
+    flexShrink: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space.xs,
+  },
   indicator: {
     ...StyleSheet.absoluteFill,
     ...corners.chip,

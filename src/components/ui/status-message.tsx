@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { size, space } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useBarLayout } from '@/hooks/use-bar-layout';
+import { useCompactLayout } from '@/hooks/use-compact-layout';
 
 import { AppText } from './app-text';
 import { Emblem } from './emblem';
@@ -28,6 +29,7 @@ export function StatusMessage({
   children,
 }: PropsWithChildren<StatusMessageProps>) {
   const { clearance } = useBarLayout();
+  const { isNarrow } = useCompactLayout();
   useAnnouncement(isError ? title : null);
 
   return (
@@ -40,7 +42,7 @@ export function StatusMessage({
         <Emblem icon={isError ? 'alert-triangle' : icon} />
         <AppText
           role="heading"
-          variant={title.length > LONG_TITLE_LENGTH ? 'titleDialog' : 'titleMedium'}
+          variant={isNarrow || title.length > LONG_TITLE_LENGTH ? 'titleDialog' : 'titleMedium'}
           style={[styles.text, styles.title]}
         >
           {title}
@@ -57,9 +59,9 @@ export function StatusMessage({
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, justifyContent: 'center', padding: space.xxl },
+  container: { flexGrow: 1, justifyContent: 'center', padding: space.margin },
   message: { alignItems: 'center', gap: space.sm },
-  text: { width: '100%', textAlign: 'center' },
-  title: { maxWidth: size.statusTitle, marginTop: space.lg },
+  text: { width: '100%', maxWidth: size.statusText, textAlign: 'center' },
+  title: { marginTop: space.lg },
   description: { marginBottom: space.lg },
 });

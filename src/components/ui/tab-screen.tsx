@@ -1,8 +1,9 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { space } from '@/constants/theme';
+import { maxFontScale, space } from '@/constants/theme';
 
+import { FontScaleLimit } from './font-scale-limit';
 import { Screen } from './screen';
 import { ScreenTitle } from './screen-title';
 
@@ -21,10 +22,12 @@ export function TabScreen({
 }: PropsWithChildren<TabScreenProps>) {
   return (
     <Screen>
-      <View style={styles.header}>
-        <ScreenTitle title={title} detail={detail} />
-        {accessory}
-      </View>
+      <FontScaleLimit value={maxFontScale.title}>
+        <View style={styles.header}>
+          <ScreenTitle title={title} detail={detail} />
+          {accessory}
+        </View>
+      </FontScaleLimit>
       {children}
     </Screen>
   );

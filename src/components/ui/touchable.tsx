@@ -21,9 +21,9 @@ export function Touchable({ style, ...rest }: TouchableProps) {
       needsOffscreenAlphaCompositing
       style={({ pressed }) => [
         styles.target,
+        rest.disabled && styles.disabled,
         style,
         pressed && styles.pressed,
-        rest.disabled && styles.disabled,
       ]}
       {...rest}
     />

@@ -25,3 +25,11 @@ export function findSpanIndex(spans: readonly Span[], offset: number): number {
   }
   return low;
 }
+
+/** Returns the `spans` that overlap `range`. They must be ordered and must not overlap. */
+export function sliceSpans(spans: readonly Span[], range: Span): Span[] {
+  const startIndex = findSpanIndex(spans, range.start);
+  let endIndex = startIndex;
+  while (endIndex < spans.length && spans[endIndex]!.start < range.end) endIndex++;
+  return spans.slice(startIndex, endIndex);
+}

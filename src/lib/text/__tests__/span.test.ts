@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { doSpansOverlap, findSpanIndex } from '../span';
+import { doSpansOverlap, findSpanIndex, sliceSpans } from '../span';
 
 describe('doSpansOverlap', () => {
   it.each([
@@ -28,5 +28,18 @@ describe('findSpanIndex', () => {
     ['the number of spans after the last', 12, 3],
   ])('returns %s', (_name, offset, expected) => {
     expect(findSpanIndex(spans, offset)).toBe(expected);
+  });
+});
+
+describe('sliceSpans', () => {
+  const spans = [0, 3, 6, 9].map((start) => ({ start, end: start + 2 }));
+
+  it.each([
+    ['includes the spans that cross its ends', 4, 7, [3, 6]],
+    ['excludes the spans that touch its ends', 2, 6, [3]],
+    ['reaches the last span', 8, 20, [9]],
+    ['is empty after the last span', 11, 20, []],
+  ])('%s', (_name, start, end, expectedStarts) => {
+    expect(sliceSpans(spans, { start, end }).map((span) => span.start)).toEqual(expectedStarts);
   });
 });
