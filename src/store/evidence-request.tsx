@@ -1,5 +1,6 @@
 import { createContext, use, useState, type PropsWithChildren } from 'react';
 
+import type { Passage } from '@/lib/passage/build-passage';
 import type { EvidenceInput } from '@/lib/records';
 import type { Span } from '@/lib/text/span';
 
@@ -18,8 +19,8 @@ export interface EvidenceRequest {
 interface EvidenceRequestState {
   request: EvidenceRequest | null;
   setRequest: (request: EvidenceRequest | null) => void;
-  /** Where the picker was left, by text id. */
-  pickerOffsets: Map<string, number>;
+  /** Where the picker was left, by Passage, since an offset is valid for one revision only. */
+  pickerOffsets: WeakMap<Passage, number>;
 }
 
 const EvidenceRequestContext = createContext<EvidenceRequestState | null>(null);
@@ -27,7 +28,7 @@ const EvidenceRequestContext = createContext<EvidenceRequestState | null>(null);
 /** Carries a request to the picker's route, since a route parameter cannot hold a callback. */
 export function EvidenceRequestProvider({ children }: PropsWithChildren) {
   const [request, setRequest] = useState<EvidenceRequest | null>(null);
-  const [pickerOffsets] = useState(() => new Map<string, number>());
+  const [pickerOffsets] = useState(() => new WeakMap<Passage, number>());
   return (
     <EvidenceRequestContext value={{ request, setRequest, pickerOffsets }}>
       {children}

@@ -113,6 +113,18 @@ describe.each(EDITORS)('$editor', ({ href, fields }) => {
 });
 
 describe('Text Editor', () => {
+  it('saves verse with a slash between the lines of its Library excerpt', async () => {
+    await renderLibrary([], '/texts/new');
+    await fillFields({
+      Title: 'Low Tide',
+      'Passage text': 'The tide is out,\nThe boats lie down.',
+    });
+
+    await pressButtons('Save', 'Back');
+
+    expect(screen.getByText('The tide is out, / The boats lie down.')).toBeOnTheScreen();
+  });
+
   it('leads to Text Detail after Save', async () => {
     await renderLibrary([], '/texts/new');
     await fillFields(TEXT_FIELDS);

@@ -68,6 +68,17 @@ describe('After an edit of the body', () => {
     expect(getViewportTop(getPassageRow('Entry 121 '))).toBe(0);
   });
 
+  it('opens the picker at the same words, not at its old offset', async () => {
+    await scrollLongText();
+    await pressButtons('New Reading', 'Add evidence');
+    await pressButtons('Cancel', 'Cancel');
+    await saveBody(shortenedBody);
+
+    await pressButtons('New Reading', 'Add evidence');
+
+    expect(getViewportTop(getPassageRow('Entry 121 '))).toBe(0);
+  });
+
   it('expands the header when the body no longer scrolls', async () => {
     await scrollLongText();
 

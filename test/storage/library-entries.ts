@@ -2,6 +2,7 @@ import { PASSAGE_FONT_SIZE } from '@/constants/limits';
 import { countWords } from '@/lib/analysis/count-words';
 import { createQuoteAnchor } from '@/lib/evidence/quote-anchor';
 import { recheckEvidence } from '@/lib/evidence/recheck-evidence';
+import { formatOpening } from '@/lib/format/format-opening';
 import type { AppState, TextSummary } from '@/lib/records';
 import { APP_STATE_KEY, getBodyKey, getReadingsKey, TEXTS_KEY } from '@/lib/storage/keys';
 import { sortReadings } from '@/lib/storage/record-order';
@@ -10,7 +11,6 @@ import type {
   StoredReading,
   TextCollection,
 } from '@/lib/storage/stored-records';
-import { createExcerpt } from '@/lib/text/excerpt';
 
 export interface ReadingSeed {
   id: string;
@@ -31,7 +31,6 @@ export interface TextSeed {
 
 const NEWEST_TIME = Date.UTC(2026, 0, 15);
 const MINUTE_MS = 60_000;
-const EXCERPT_LENGTH = 140;
 
 /** A higher `index` is older, so records keep the order of their seeds. */
 function createTimestamps(index: number) {
@@ -75,7 +74,7 @@ export function createLibraryEntries(seeds: readonly TextSeed[]): Record<string,
   const texts = seeds.map((seed, index): TextSummary => {
     const { id, title, author = '', body, readings = [] } = seed;
     const wordCount = countWords(body);
-    const excerpt = createExcerpt(body, EXCERPT_LENGTH);
+    const excerpt = formatOpening(body);
     const text = {
       id,
       title,

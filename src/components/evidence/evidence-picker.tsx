@@ -90,7 +90,7 @@ export function EvidencePicker({
       </FontScaleLimit>
       <PassageView
         passage={passage}
-        getInitialOffset={() => pickerOffsets.get(text.id) ?? store.getScrollPosition(text.id)}
+        getInitialOffset={() => pickerOffsets.get(passage) ?? store.getScrollPosition(text.id)}
         initialSpan={
           replacedOffset === undefined ? target : { start: replacedOffset, end: replacedOffset }
         }
@@ -102,7 +102,7 @@ export function EvidencePicker({
         idleBar={<BarFrame />}
         isFindOpen={isFindOpen}
         onFindClose={() => setIsFindOpen(false)}
-        onOffsetChange={(offset) => pickerOffsets.set(text.id, offset)}
+        onOffsetChange={(offset) => pickerOffsets.set(passage, offset)}
         onSelectionChange={setSelection}
         onConfirm={(span) => runWrite(() => pickSpan(span))}
       />

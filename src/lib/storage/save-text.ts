@@ -1,6 +1,6 @@
 import { countWords } from '@/lib/analysis/count-words';
+import { formatOpening } from '@/lib/format/format-opening';
 import type { TextFields, TextSummary } from '@/lib/records';
-import { createExcerpt } from '@/lib/text/excerpt';
 import { assertNoFieldErrors } from '@/lib/validation/field-errors';
 import { validateTextFields } from '@/lib/validation/text-fields';
 
@@ -12,8 +12,6 @@ import { sortTexts } from './record-order';
 import { mapScrollPosition, writeScrollPosition } from './scroll-position';
 import { assertNotDeleted, type StoreContext } from './store-context';
 import { getNextTimestamps } from './timestamps';
-
-const EXCERPT_LENGTH = 160;
 
 /** Writes a changed body under a new key, so that `texts` commits the summary and body together. */
 export async function saveText(
@@ -34,7 +32,7 @@ export async function saveText(
     title: fields.title.trim(),
     author: fields.author.trim(),
     wordCount: countWords(body),
-    excerpt: createExcerpt(body, EXCERPT_LENGTH),
+    excerpt: formatOpening(body),
     bodyRevision: (previous?.bodyRevision ?? 0) + (isBodyChanged ? 1 : 0),
     ...getNextTimestamps(context.now(), previous),
   };
