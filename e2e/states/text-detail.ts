@@ -78,7 +78,7 @@ export const TEXT_DETAIL_STATES: ScreenState[] = [
     name: 'passage-find-no-matches',
     route: '/texts/ferry',
     performSteps: (page) => findInPassage(page, 'whale'),
-    getMarker: (page) => getText(page, 'No matches'),
+    getMarker: (page) => getText(page, /^(No matches|None)$/),
   },
   {
     name: 'passage-type-size',
@@ -139,11 +139,11 @@ export const TEXT_DETAIL_STATES: ScreenState[] = [
     scenario: 'damaged',
     route: '/texts/orchard',
     performSteps: (page) => tapTabs(page, 'Readings'),
-    getMarker: (page) => getHeading(page, "This text's Readings could not be opened"),
+    getMarker: (page) => getHeading(page, 'This text’s Readings could not be opened'),
   },
   {
     name: 'text-unknown-id',
     route: '/texts/unknown',
-    getMarker: (page) => getHeading(page, "This text isn't here"),
+    getMarker: (page) => getHeading(page, 'This text isn’t here'),
   },
 ];

@@ -8,6 +8,7 @@ export const color = {
   scrim: '#000000A6',
   textPrimary: '#F3ECE1',
   textPassage: '#E3DACB',
+  textPreview: '#C6BEB1',
   textMuted: '#A19B93',
   accent: '#F0AC52',
   accentBorder: '#F0AC5266',
@@ -29,7 +30,7 @@ export const gradient = {
   accent: ['#F6BE6A', '#E98F45'],
   backdrop: ['#3A2412', '#1B1611', color.background],
   raised: ['#302B26', '#25211D'],
-  topEdge: [color.background, '#13110F00'],
+  topEdge: [color.background, '#13110FD9', '#13110F00'],
   bottomEdge: ['#13110F00', '#13110FD9', color.background, color.background],
 } as const;
 
@@ -55,8 +56,10 @@ export const typography = {
   titleSmall: { fontFamily: fontFamily.serifSemiBold, fontSize: 18, lineHeight: 24 },
   titleCompact: { fontFamily: fontFamily.serifSemiBold, fontSize: 16, lineHeight: 22 },
   passage: { fontFamily: fontFamily.serif, fontSize: 19, lineHeight: 31 },
+  proseLarge: { fontFamily: fontFamily.serif, fontSize: 26, lineHeight: 36 },
   prose: { fontFamily: fontFamily.serif, fontSize: 17, lineHeight: 27 },
   proseSmall: { fontFamily: fontFamily.serif, fontSize: 15, lineHeight: 22 },
+  preview: { fontFamily: fontFamily.serif, fontSize: 14, lineHeight: 20 },
   quote: { fontFamily: fontFamily.serifItalic, fontSize: 17, lineHeight: 27 },
   quoteSmall: { fontFamily: fontFamily.serifItalic, fontSize: 15, lineHeight: 22 },
   lead: { fontFamily: fontFamily.sans, fontSize: 17, lineHeight: 26 },
@@ -83,7 +86,7 @@ export type TypographyName = keyof typeof typography;
 /** Passage metrics, as multiples of the reader's font size. */
 export const passageScale = {
   lineHeight: 31 / 19,
-  verseLineHeight: 27 / 19,
+  verseLineHeight: 28 / 19,
   lineGap: 0.36,
   paragraphGap: 0.95,
   stanzaGap: 1.45,
@@ -117,11 +120,12 @@ export const size = {
   bar: 56,
   barCompactButton: 48,
   tabGroup: 232,
-  edgeFade: 12,
+  edgeFade: 28,
   badge: 26,
   node: 32,
   gutter: 32,
   scrubber: 24,
+  headerSide: 72,
   headerCollapse: 140,
   swipeAction: 92,
   figureColumn: 72,
@@ -141,7 +145,6 @@ export const size = {
 
 /** Widths relative to the parent. */
 export const relativeWidth = {
-  headerSide: '21%',
   maxIndent: '25%',
   pairedButton: '40%',
   dialogButton: '34%',
@@ -171,18 +174,16 @@ export const ringSize = {
 
 export const chartSize = {
   barChartHeight: 52,
-  minBarHeight: 3,
-  maxBarWidth: 14,
+  minBarHeight: 1,
+  maxBarWidth: 6,
+  maxBarPitch: 24,
   plotHeight: 18,
   plotHeightLarge: 28,
   plotPadding: 3,
-  /** In hundredths of the plot's width. */
-  tickWidth: 0.85,
-  tickWidthLarge: 0.6,
-  webHeight: 290,
-  /** Two lines of `chartLabel` at the compact font scale. */
-  webLabelHeight: 36,
-  minWebLabelWidth: 76,
+  tickWidth: 2,
+  webHeight: 280,
+  minWebLabelWidth: 74,
+  webLabelGap: 5,
   minNodeRadius: 6,
   maxNodeRadius: 13,
   maxLinkWidth: 3.5,

@@ -132,7 +132,7 @@ describe('Text Editor', () => {
     await pressButton('Save');
 
     expect(getHeading('Draft 3')).toBeOnTheScreen();
-    expect(screen.getByText('Ida Crane')).toBeOnTheScreen();
+    expect(screen.getByText('Ida Crane · 5 words')).toBeOnTheScreen();
     expect(getPassageRows().map(getTextContent)).toEqual(['It was a dark night.']);
   });
 

@@ -94,14 +94,14 @@ describe('Onboarding', () => {
 
 describe('Not found', () => {
   it.each([
-    ['/texts/unknown', "This text isn't here"],
-    ['/texts/unknown/edit', "This text isn't here"],
-    ['/texts/unknown/compare', "This text isn't here"],
-    ['/readings/unknown', "This Reading isn't here"],
-    ['/readings/unknown/edit', "This Reading isn't here"],
-    ['/texts/harbour/echo?index=9', "This page isn't here"],
-    ['/texts/harbour/pick-evidence', "This page isn't here"],
-    ['/texts/harbour/no/such/page', "This page isn't here"],
+    ['/texts/unknown', 'This text isn’t here'],
+    ['/texts/unknown/edit', 'This text isn’t here'],
+    ['/texts/unknown/compare', 'This text isn’t here'],
+    ['/readings/unknown', 'This Reading isn’t here'],
+    ['/readings/unknown/edit', 'This Reading isn’t here'],
+    ['/texts/harbour/echo?index=9', 'This page isn’t here'],
+    ['/texts/harbour/pick-evidence', 'This page isn’t here'],
+    ['/texts/harbour/no/such/page', 'This page isn’t here'],
   ] as const)('%s says so and leads back', async (href, heading) => {
     await renderLibrary(createHarbourLibrary(), href);
     expect(getHeading(heading)).toBeOnTheScreen();

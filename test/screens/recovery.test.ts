@@ -31,14 +31,14 @@ describe('After a render error', () => {
     expect(getHeading('Something went wrong')).toBeOnTheScreen();
   });
 
-  it('returns to a working Library on Try again', async () => {
-    await pressButtons('Try again', /^The Harbour/);
+  it('returns to a working Library on Retry', async () => {
+    await pressButtons('Retry', /^The Harbour/);
 
     expect(getPassageRow('The lamp')).toBeOnTheScreen();
   });
 
   it('offers the unfinished work as a draft', async () => {
-    await pressButton('Try again');
+    await pressButton('Retry');
 
     expect(getButton('Unfinished text: Draft 3')).toBeOnTheScreen();
   });

@@ -118,6 +118,6 @@ describe('Settings', () => {
     await clearInSettings('Clear library');
     await openRoute('/texts/harbour');
 
-    expect(getHeading("This text isn't here")).toBeOnTheScreen();
+    expect(getHeading('This text isn’t here')).toBeOnTheScreen();
   });
 });

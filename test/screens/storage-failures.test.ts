@@ -107,7 +107,7 @@ describe('An unreadable body', () => {
 });
 
 describe('Unreadable Readings', () => {
-  const error = "This text's Readings could not be opened";
+  const error = 'This text’s Readings could not be opened';
 
   async function renderDamagedLibrary() {
     const storage = createHarbourStorage();

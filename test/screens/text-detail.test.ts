@@ -8,7 +8,7 @@ import {
   scrollToRow,
 } from '../support/actions';
 import { getViewportTop } from '../support/list-layout';
-import { getButton, getHeading, getPassageRow, getTexts } from '../support/queries';
+import { getButton, getHeading, getPassageRow } from '../support/queries';
 import { renderLibrary } from '../support/render-app';
 import {
   createHarbourLibrary,
@@ -20,11 +20,11 @@ import {
 describe('Text Detail', () => {
   it('collapses its header to the title on scroll', async () => {
     await renderLibrary(createLibrary(createNumberedBody(200)), '/texts/harbour');
-    expect(getTexts(/^(Ada Marsh|600 words)$/)).toEqual(['Ada Marsh', '600 words']);
+    expect(screen.getByText('Ada Marsh · 600 words')).toBeOnTheScreen();
 
     await scrollToRow(getPassageRow('Entry 1 '), 10);
 
-    expect(screen.queryByText('600 words')).toBeNull();
+    expect(screen.queryByText('Ada Marsh · 600 words')).toBeNull();
     expect(getHeading('The Harbour')).toBeOnTheScreen();
   });
 

@@ -84,7 +84,7 @@ describe('After an edit of the body', () => {
 
     await saveBody('One line.');
 
-    expect(screen.getByText('2 words')).toBeOnTheScreen();
+    expect(screen.getByText('Ada Marsh · 2 words')).toBeOnTheScreen();
   });
 
   it('reports another flagged line although an equal count was dismissed', async () => {

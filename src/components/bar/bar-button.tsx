@@ -30,5 +30,11 @@ export function BarButton({ icon, label, caption = label, tone, ...rest }: BarBu
 }
 
 const styles = StyleSheet.create({
-  button: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: space.xs },
+  button: {
+    flexGrow: 1,
+    flexShrink: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+  },
 });

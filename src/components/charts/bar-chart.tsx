@@ -14,22 +14,27 @@ interface BarChartProps {
 /** Draws all bars as two paths, one a color. Its container gives the text equivalent. */
 export function BarChart({ bars, tone }: BarChartProps) {
   const { width, onLayout } = useMeasuredWidth();
-  const { barChartHeight, minBarHeight, maxBarWidth } = chartSize;
-  const slotWidth = Math.min(width / Math.max(bars.length, 1), maxBarWidth / proportion.barFill);
+  const { barChartHeight, minBarHeight, maxBarWidth, maxBarPitch } = chartSize;
+  const barWidth = Math.min((width / bars.length) * proportion.barFill, maxBarWidth);
+  const pitch = Math.min((width - barWidth) / Math.max(bars.length - 1, 1), maxBarPitch);
+  // A round cap extends each end of a stroke by half its width.
+  const capRadius = barWidth / 2;
 
   function buildPath(isFlagged: boolean): string {
     return bars
       .map((bar, index) => {
-        const height = Math.max(bar.height * barChartHeight, minBarHeight);
-        const x = (index + proportion.barFill / 2) * slotWidth;
-        return bar.isFlagged === isFlagged ? `M${x.toFixed(1)} ${barChartHeight}v${-height}` : '';
+        const length = Math.max(bar.height * (barChartHeight - barWidth), minBarHeight);
+        const x = capRadius + index * pitch;
+        return bar.isFlagged === isFlagged
+          ? `M${x.toFixed(1)} ${barChartHeight - capRadius}v${-length}`
+          : '';
       })
       .join('');
   }
 
   return (
     <View aria-hidden onLayout={onLayout}>
-      <Svg width="100%" height={barChartHeight} strokeWidth={slotWidth * proportion.barFill}>
+      <Svg width="100%" height={barChartHeight} strokeWidth={barWidth} strokeLinecap="round">
         <Path d={buildPath(false)} stroke={color.surfaceSelected} />
         <Path d={buildPath(true)} stroke={color[tone]} />
       </Svg>

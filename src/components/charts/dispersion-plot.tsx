@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { chartSize, color, corners, type ColorName } from '@/constants/theme';
+import { useMeasuredWidth } from '@/hooks/use-measured-width';
 import { getDispersionPositions } from '@/lib/charts/dispersion';
 import type { Span } from '@/lib/text/span';
 
@@ -15,9 +16,6 @@ interface DispersionPlotProps {
 /** Ticks closer than one part in this many would merge on a phone. */
 const MAX_TICK_COUNT = 100;
 
-/** The viewBox width, which stretches to the plot's width. It has a margin of one tick a side. */
-const VIEW_BOX_WIDTH = MAX_TICK_COUNT + 2;
-
 /** A strip with a tick for each occurrence. Its container gives the text equivalent. */
 export function DispersionPlot({
   spans,
@@ -25,28 +23,24 @@ export function DispersionPlot({
   tone = 'echo',
   isLarge = false,
 }: DispersionPlotProps) {
+  const { width, onLayout } = useMeasuredWidth();
+  const { plotPadding, tickWidth } = chartSize;
   const height = isLarge ? chartSize.plotHeightLarge : chartSize.plotHeight;
-  const positions = getDispersionPositions(spans, textLength, MAX_TICK_COUNT);
-  const path = positions.map((position) => `M${(1 + position * MAX_TICK_COUNT).toFixed(1)} 0v1`);
+  const margin = plotPadding + tickWidth;
+  const path = getDispersionPositions(spans, textLength, MAX_TICK_COUNT).map((position) => {
+    const x = Math.round(margin + position * (width - 2 * margin));
+    return `M${x} ${plotPadding}V${height - plotPadding}`;
+  });
 
   return (
-    <View aria-hidden style={[styles.strip, { height }]}>
-      <Svg
-        width="100%"
-        height="100%"
-        viewBox={`0 0 ${VIEW_BOX_WIDTH} 1`}
-        preserveAspectRatio="none"
-      >
-        <Path
-          d={path.join('')}
-          stroke={color[tone]}
-          strokeWidth={isLarge ? chartSize.tickWidthLarge : chartSize.tickWidth}
-        />
+    <View aria-hidden onLayout={onLayout} style={styles.strip}>
+      <Svg width="100%" height={height}>
+        {width > 0 && <Path d={path.join('')} stroke={color[tone]} strokeWidth={tickWidth} />}
       </Svg>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  strip: { ...corners.track, padding: chartSize.plotPadding, backgroundColor: color.surfaceRaised },
+  strip: { ...corners.track, backgroundColor: color.surfaceRaised },
 });

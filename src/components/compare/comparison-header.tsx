@@ -83,7 +83,7 @@ function SideCard({ side, reading, isCollapsed, isStacked }: SideCardProps) {
         <SideBadge side={side} />
       </View>
       {!isTitleInline && <AppText variant="titleCompact">{title}</AppText>}
-      <AppText variant="proseSmall" tone="textPassage">
+      <AppText variant="preview" tone="textPreview">
         {isCollapsed ? createExcerpt(hypothesis, COLLAPSED_HYPOTHESIS_LENGTH) : hypothesis}
       </AppText>
     </View>

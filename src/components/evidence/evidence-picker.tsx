@@ -3,7 +3,7 @@ import { useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MESSAGE } from '@/constants/messages';
-import { color, maxFontScale, size, space } from '@/constants/theme';
+import { maxFontScale, space } from '@/constants/theme';
 import { useTemporaryMark } from '@/hooks/use-temporary-mark';
 import { useWriteAction } from '@/hooks/use-write-action';
 import { getAllEvidence, getFoundSpans } from '@/lib/evidence/citations';
@@ -25,6 +25,7 @@ import { FontScaleLimit } from '../ui/font-scale-limit';
 import { IconButton } from '../ui/icon-button';
 import { Screen } from '../ui/screen';
 import { SectionLabel } from '../ui/section-label';
+import { surfaces } from '../ui/surfaces';
 
 export function EvidencePicker({
   text,
@@ -73,20 +74,21 @@ export function EvidencePicker({
           label="Find"
           tone="textPrimary"
           onPress={() => setIsFindOpen(true)}
+          style={styles.find}
         />
       </EditorHeader>
       <FontScaleLimit value={maxFontScale.title}>
-        <AppText variant="caption" tone="textMuted" style={styles.hint}>
-          Tap the first word, then the last
-        </AppText>
         {replacedLine && (
-          <View style={styles.replacedLine}>
+          <View style={[surfaces.card, styles.replacedLine]}>
             <SectionLabel>Replacing</SectionLabel>
             <AppText variant="quoteSmall" tone="textPassage" numberOfLines={2}>
               {collapseWhitespace(replacedLine.quote)}
             </AppText>
           </View>
         )}
+        <AppText variant="caption" tone="textMuted" style={styles.hint}>
+          Tap the first word, then the last
+        </AppText>
       </FontScaleLimit>
       <PassageView
         passage={passage}
@@ -111,12 +113,12 @@ export function EvidencePicker({
 }
 
 const styles = StyleSheet.create({
+  find: { alignItems: 'flex-end' },
   replacedLine: {
-    marginTop: space.md,
+    gap: space.xxs,
     marginHorizontal: space.margin,
-    paddingLeft: space.md,
-    borderLeftWidth: size.rule,
-    borderLeftColor: color.borderStrong,
+    marginBottom: space.md,
+    paddingVertical: space.md,
   },
   hint: { paddingHorizontal: space.margin, textAlign: 'center' },
 });

@@ -29,7 +29,7 @@ export function ReadingOption({ reading, icon, detail, ...rest }: ReadingOptionP
           {reading.title}
         </AppText>
         {detail !== undefined && (
-          <AppText variant="proseSmall" tone="textMuted" numberOfLines={2}>
+          <AppText variant="preview" tone="textPreview" numberOfLines={2}>
             {detail}
           </AppText>
         )}

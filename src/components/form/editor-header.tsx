@@ -1,7 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { maxFontScale, relativeWidth, space } from '@/constants/theme';
+import { maxFontScale, size, space } from '@/constants/theme';
 
 import { navigateBack } from '../navigation/routes';
 import { AppText } from '../ui/app-text';
@@ -33,12 +33,11 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.sm,
     paddingHorizontal: space.margin,
     paddingVertical: space.sm,
   },
-  leading: { flexGrow: 1, minWidth: relativeWidth.headerSide, alignItems: 'flex-start' },
-  trailing: { flexGrow: 1, minWidth: relativeWidth.headerSide, alignItems: 'flex-end' },
-  title: { flexShrink: 1, textAlign: 'center' },
+  leading: { width: size.headerSide, alignItems: 'flex-start' },
+  trailing: { width: size.headerSide, alignItems: 'flex-end' },
+  title: { flex: 1, textAlign: 'center' },
   cancel: { justifyContent: 'center' },
 });

@@ -1,11 +1,10 @@
 import { useId, type PropsWithChildren } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { color, maxFontScale, space } from '@/constants/theme';
+import { color, space } from '@/constants/theme';
 import { useLengthLimit, type LengthLimit } from '@/hooks/use-length-limit';
 
 import { ErrorMessage } from '../ui/error-message';
-import { FontScaleLimit } from '../ui/font-scale-limit';
 import { Input, type InputProps } from '../ui/input';
 import { surfaces } from '../ui/surfaces';
 import { FieldAccessory, useKeyboardToolbar } from './keyboard-toolbar';
@@ -19,7 +18,7 @@ interface FormFieldProps extends Omit<InputProps, 'maxLength' | 'onFocus' | 'onB
   limit?: LengthLimit;
   error?: string | null;
   isFramed?: boolean;
-  /** Makes the input take all the height that its parent offers, with its error above it. */
+  /** Makes the input take all the height that its parent offers. */
   isFlexible?: boolean;
   frameStyle?: StyleProp<ViewStyle>;
 }
@@ -47,11 +46,9 @@ export function FormField({
     onChangeText,
   );
   const message = limitMessage ?? error;
-  const errorMessage = <ErrorMessage message={message} detail={limitDetail} style={styles.error} />;
 
   return (
     <View style={isFlexible && styles.flexible}>
-      {isFlexible && <FontScaleLimit value={maxFontScale.title}>{errorMessage}</FontScaleLimit>}
       <View
         style={[
           styles.frame,
@@ -74,7 +71,11 @@ export function FormField({
         />
         {children}
       </View>
-      {!isFlexible && errorMessage}
+      <ErrorMessage
+        message={message}
+        detail={limitDetail}
+        style={[styles.error, (isFramed || isFlexible) && styles.spacedError]}
+      />
       <FieldAccessory nativeId={generatedId} isFocused={focusedFieldId === fieldId} />
     </View>
   );
@@ -87,5 +88,6 @@ const styles = StyleSheet.create({
   focused: { borderColor: color.accentBorder },
   invalid: { borderColor: color.danger },
   input: { flex: 1, alignSelf: 'stretch' },
-  error: { paddingVertical: space.sm },
+  error: { paddingBottom: space.sm },
+  spacedError: { paddingTop: space.sm },
 });

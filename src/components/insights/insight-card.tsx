@@ -73,9 +73,9 @@ export function InsightCard({
 
 const styles = StyleSheet.create({
   card: { gap: space.md },
-  summary: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  summary: { flexDirection: 'row', alignItems: 'flex-start', gap: space.md },
   count: { minWidth: size.figureColumn },
   titleRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
-  labels: { flex: 1 },
+  labels: { flex: 1, paddingTop: space.xxs },
   none: { paddingTop: space.md },
 });

@@ -9,7 +9,7 @@ import { Button } from '../ui/button';
 import { Notice } from '../ui/notice';
 
 const LINE_PARAGRAPHS = 'This text has no blank lines, so each line counts as a paragraph.';
-const WRAPPED_LINES = 'The lines break mid-sentence.';
+const WRAPPED_LINES = 'These lines look wrapped.';
 
 /** Says when the body's line breaks affect its counts or its look. */
 export function LayoutNotices({ textId, analysis }: { textId: string; analysis: Analysis }) {

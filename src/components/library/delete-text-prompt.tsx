@@ -1,4 +1,4 @@
-import { formatCount } from '@/lib/format/format-count';
+import { formatUnbrokenCount } from '@/lib/format/format-count';
 import type { TextSummary } from '@/lib/records';
 import { useHasUnreadableReadings, useReadings } from '@/store/selectors';
 import { useStore } from '@/store/store-provider';
@@ -16,7 +16,7 @@ export function DeleteTextPrompt({ text, onDeleted, onCancel }: DeleteTextPrompt
   const readingCount = useReadings(text.id).length;
   const isUnreadable = useHasUnreadableReadings(text.id);
   const countedReadings =
-    readingCount > 0 ? ` and its ${formatCount(readingCount, 'Reading')}` : '';
+    readingCount > 0 ? ` and its ${formatUnbrokenCount(readingCount, 'Reading')}` : '';
   const readings = isUnreadable ? ' and its Readings' : countedReadings;
 
   return (

@@ -45,7 +45,7 @@ export function TextCard({ text, query, ...rest }: TextCardProps) {
           spans={findQuerySpans(author, query)}
         />
       )}
-      <AppText variant="quoteSmall" tone="textPassage" numberOfLines={2} style={styles.excerpt}>
+      <AppText variant="quoteSmall" tone="textPreview" numberOfLines={2} style={styles.excerpt}>
         {excerpt}
       </AppText>
       <View style={styles.counts}>

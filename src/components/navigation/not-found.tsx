@@ -8,7 +8,7 @@ export function NotFound({ subject }: { subject: 'text' | 'Reading' | 'page' }) 
     <Screen>
       <StatusMessage
         icon="help-circle"
-        title={`This ${subject} isn't here`}
+        title={`This ${subject} isn’t here`}
         description="It may have been deleted. The rest of your library is unchanged."
       >
         <Button icon="chevron-left" label="Back" onPress={navigateBack} />

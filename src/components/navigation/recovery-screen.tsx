@@ -17,7 +17,7 @@ export function RecoveryScreen({ retry }: ErrorBoundaryProps) {
         title="Something went wrong"
         description="Your saved texts and Readings are safe. Unfinished work is kept as a draft."
       >
-        <Button icon="refresh-cw" label="Try again" onPress={retry} />
+        <Button icon="refresh-cw" label="Retry" onPress={retry} />
       </StatusMessage>
     </Screen>
   );

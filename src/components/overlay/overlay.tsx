@@ -1,4 +1,4 @@
-import type { PropsWithChildren } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -17,6 +17,8 @@ interface OverlayProps {
   kind: 'dialog' | 'sheet';
   /** Leaves the screen behind undimmed, for a control whose effect shows there. */
   hasScrim?: boolean;
+  /** A compact button at the end of the title's line. */
+  action?: ReactNode;
   onClose: () => void;
 }
 
@@ -28,6 +30,7 @@ export function Overlay({
   title,
   kind,
   hasScrim = true,
+  action,
   onClose,
   children,
 }: PropsWithChildren<OverlayProps>) {
@@ -69,9 +72,17 @@ export function Overlay({
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={styles.content}
             >
-              <AppText role="heading" variant="titleDialog" numberOfLines={3}>
-                {title}
-              </AppText>
+              <View style={styles.header}>
+                <AppText
+                  role="heading"
+                  variant="titleDialog"
+                  numberOfLines={3}
+                  style={styles.title}
+                >
+                  {title}
+                </AppText>
+                {action && <View style={styles.action}>{action}</View>}
+              </View>
               {children}
             </ScrollView>
           </View>
@@ -88,5 +99,8 @@ const styles = StyleSheet.create({
   centeredArea: { justifyContent: 'center', alignItems: 'center', paddingHorizontal: space.lg },
   panel: { ...corners.dialog, flexShrink: 1 },
   dialog: { width: '100%', maxWidth: size.dialogMaxWidth },
+  header: { flexDirection: 'row', alignItems: 'center' },
+  title: { flex: 1 },
+  action: { margin: -space.sm, marginLeft: 0 },
   content: { gap: space.md, padding: space.margin },
 });

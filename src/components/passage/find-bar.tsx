@@ -52,7 +52,7 @@ export function FindBar({ find, onDone }: { find: PassageFind; onDone: () => voi
               onSubmitEditing={() => stepMatch(1)}
             >
               <AppText variant="caption" tone="textMuted" style={styles.status}>
-                {status}
+                {isNarrow && status && !hasMatches ? 'None' : status}
               </AppText>
             </SearchField>
           </View>

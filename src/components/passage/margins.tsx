@@ -66,8 +66,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   verseMargin: {
-    minWidth: space.xl,
-    marginRight: -space.xs,
+    minWidth: space.margin,
     alignItems: 'flex-end',
     justifyContent: 'center',
   },

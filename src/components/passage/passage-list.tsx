@@ -128,7 +128,7 @@ export function PassageList({
               fontSize={fontSize}
               evidenceSpans={evidenceSpans}
               matches={matches}
-              isParagraphCited={citedParagraphs.has(row.paragraphIndex)}
+              isParagraphCited={!matches && citedParagraphs.has(row.paragraphIndex)}
               activeStart={isActive ? Math.max(activeSpan.start, row.start) : 0}
               activeEnd={isActive ? Math.min(activeSpan.end, row.end) : 0}
               {...handlers}

@@ -61,7 +61,7 @@ export function ProgressLine({ passage, progress, onSeek }: ProgressLineProps) {
       >
         <View style={[styles.track, dragProgress !== null && styles.draggedTrack]}>
           <View style={[styles.fill, { width: `${shownProgress * 100}%` }]}>
-            <View style={styles.thumb} />
+            {shownProgress > 0 && <View style={styles.thumb} />}
           </View>
         </View>
         {dragProgress !== null && (

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { PASSAGE_FONT_SIZE } from '@/constants/limits';
 import { MESSAGE } from '@/constants/messages';
-import { maxFontScale, size, space } from '@/constants/theme';
+import { color, corners, maxFontScale, size, space } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useWriteAction } from '@/hooks/use-write-action';
 import { useAppStateField } from '@/store/selectors';
@@ -13,8 +13,11 @@ import { AppText } from '../ui/app-text';
 import { Button } from '../ui/button';
 import { ErrorMessage } from '../ui/error-message';
 import { FontScaleLimit } from '../ui/font-scale-limit';
-import { IconButton } from '../ui/icon-button';
 import { surfaces } from '../ui/surfaces';
+import { Touchable } from '../ui/touchable';
+
+const { min, max } = PASSAGE_FONT_SIZE;
+const FONT_SIZES = Array.from({ length: max - min + 1 }, (_, index) => min + index);
 
 export function TypeSizeSheet({ onClose }: { onClose: () => void }) {
   const store = useStore();
@@ -28,43 +31,59 @@ export function TypeSizeSheet({ onClose }: { onClose: () => void }) {
   }
 
   return (
-    <Overlay kind="sheet" title="Type size" hasScrim={false} onClose={onClose}>
-      <FontScaleLimit value={maxFontScale.title}>
+    <FontScaleLimit value={maxFontScale.title}>
+      <Overlay
+        kind="sheet"
+        title="Type size"
+        hasScrim={false}
+        action={<Button isCompact variant="plain" label="Done" onPress={onClose} />}
+        onClose={onClose}
+      >
         <View style={styles.controls}>
-          <View style={[surfaces.field, styles.stepper]}>
-            <IconButton
-              icon="minus"
-              label="Smaller type"
-              tone="textPrimary"
-              disabled={fontSize <= PASSAGE_FONT_SIZE.min}
-              onPress={() => setFontSize(fontSize - 1)}
-              style={styles.step}
-            />
-            <AppText variant="button">{label}</AppText>
-            <IconButton
-              icon="plus"
-              label="Larger type"
-              tone="textPrimary"
-              disabled={fontSize >= PASSAGE_FONT_SIZE.max}
-              onPress={() => setFontSize(fontSize + 1)}
-              style={styles.step}
-            />
+          <Touchable
+            aria-label="Smaller type"
+            disabled={fontSize <= min}
+            onPress={() => setFontSize(fontSize - 1)}
+            style={[surfaces.field, styles.step]}
+          >
+            <AppText variant="proseSmall">A</AppText>
+          </Touchable>
+          <View style={styles.gauge}>
+            <AppText variant="captionStrong">{label}</AppText>
+            <View style={styles.ticks}>
+              {FONT_SIZES.map((tickSize) => (
+                <View
+                  key={tickSize}
+                  style={[styles.tick, tickSize <= fontSize && styles.filledTick]}
+                />
+              ))}
+            </View>
           </View>
-          <Button label="Done" onPress={onClose} />
+          <Touchable
+            aria-label="Larger type"
+            disabled={fontSize >= max}
+            onPress={() => setFontSize(fontSize + 1)}
+            style={[surfaces.field, styles.step]}
+          >
+            <AppText variant="proseLarge">A</AppText>
+          </Touchable>
         </View>
-      </FontScaleLimit>
-      <ErrorMessage message={hasFailed ? MESSAGE.saveFailed : null} />
-    </Overlay>
+        <ErrorMessage message={hasFailed ? MESSAGE.saveFailed : null} />
+      </Overlay>
+    </FontScaleLimit>
   );
 }
 
 const styles = StyleSheet.create({
-  controls: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  stepper: {
-    flexGrow: 1,
-    flexDirection: 'row',
+  controls: { flexDirection: 'row', gap: space.lg },
+  step: {
+    minWidth: size.bar,
+    minHeight: size.button,
     alignItems: 'center',
-    justifyContent: 'space-between',
+    justifyContent: 'center',
   },
-  step: { minWidth: size.button, alignSelf: 'stretch' },
+  gauge: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: space.sm },
+  ticks: { flexDirection: 'row', alignSelf: 'stretch', gap: space.xxs },
+  tick: { ...corners.track, flex: 1, height: size.track, backgroundColor: color.borderStrong },
+  filledTick: { backgroundColor: color.accent },
 });

@@ -1,5 +1,5 @@
 import * as Haptics from 'expo-haptics';
-import { useImperativeHandle, useRef, type ReactElement, type Ref } from 'react';
+import { useImperativeHandle, useRef, useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
 import type { FlatList } from 'react-native-gesture-handler';
@@ -48,6 +48,7 @@ export function EvidenceList({
 }: EvidenceListProps) {
   const listRef = useRef<FlatList<EvidenceInput>>(null);
   const contentHeightRef = useRef(0);
+  const [isScrolled, setIsScrolled] = useState(false);
   const evidence = useFormValue(form, (fields) => fields.evidence);
   const pickEvidence = useEvidencePicker(textId);
 
@@ -90,7 +91,7 @@ export function EvidenceList({
   }
 
   return (
-    <FadedViewport>
+    <FadedViewport isScrolled={isScrolled}>
       <DraggableFlatList
         ref={listRef}
         data={[...evidence]}
@@ -109,6 +110,7 @@ export function EvidenceList({
         style={styles.container}
         contentContainerStyle={styles.content}
         onContentSizeChange={handleContentSizeChange}
+        onScrollOffsetChange={(offset) => setIsScrolled(offset > 0)}
         onDragBegin={() => void Haptics.selectionAsync()}
         onDragEnd={({ from, to }) => moveLine(from, to)}
         renderItem={({ item, getIndex, drag, isActive }) => (
@@ -130,5 +132,5 @@ export function EvidenceList({
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
-  content: { paddingTop: space.xs, paddingHorizontal: space.margin, paddingBottom: space.lg },
+  content: { paddingHorizontal: space.margin, paddingBottom: space.lg },
 });

@@ -50,7 +50,7 @@ export function ReadingCard({ reading, textTitle, badge, ...rest }: ReadingCardP
           {title}
         </AppText>
         {textTitle === undefined ? (
-          <AppText variant="proseSmall" tone="textPassage" numberOfLines={2}>
+          <AppText variant="preview" tone="textPreview" numberOfLines={2}>
             {hypothesis}
           </AppText>
         ) : (

@@ -36,30 +36,26 @@ export function ReadingHeader({ reading }: { reading: Reading }) {
 
   return (
     <>
-      <Touchable aria-label={`Open ${textTitle}`} onPress={showText} style={styles.textLink}>
-        <AppText variant="overline" tone="accent" numberOfLines={1} style={styles.textTitle}>
-          {textTitle}
-        </AppText>
-        <Icon name="chevron-right" size="small" tone="accent" />
-      </Touchable>
-      {isStacked ? (
-        <>
-          <AppText role="heading" variant="titleDialog">
-            {reading.title}
-          </AppText>
-          <View style={styles.confidenceRow}>
-            <ConfidenceRing confidence={reading.confidence} />
-            <AppText aria-hidden tone="textMuted">
-              confidence
+      <View style={styles.titleRow}>
+        <View style={styles.titles}>
+          <Touchable aria-label={`Open ${textTitle}`} onPress={showText} style={styles.textLink}>
+            <AppText variant="overline" tone="accent" numberOfLines={1} style={styles.textTitle}>
+              {textTitle}
             </AppText>
-          </View>
-        </>
-      ) : (
-        <View style={styles.titleRow}>
-          <AppText role="heading" variant="titleMedium" style={styles.title}>
+            <Icon name="chevron-right" size="small" tone="accent" />
+          </Touchable>
+          <AppText role="heading" variant={isStacked ? 'titleDialog' : 'titleMedium'}>
             {reading.title}
           </AppText>
-          <ConfidenceRing size="large" confidence={reading.confidence} />
+        </View>
+        {!isStacked && <ConfidenceRing size="large" confidence={reading.confidence} />}
+      </View>
+      {isStacked && (
+        <View style={styles.confidenceRow}>
+          <ConfidenceRing confidence={reading.confidence} />
+          <AppText aria-hidden tone="textMuted">
+            confidence
+          </AppText>
         </View>
       )}
       <SectionLabel style={styles.hypothesisLabel}>Hypothesis</SectionLabel>
@@ -74,10 +70,16 @@ export function ReadingHeader({ reading }: { reading: Reading }) {
 }
 
 const styles = StyleSheet.create({
-  textLink: { flexDirection: 'row', alignItems: 'center', gap: space.xs, marginTop: -space.md },
+  textLink: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    marginTop: -space.md,
+    marginBottom: -space.sm,
+  },
   textTitle: { flexShrink: 1 },
   titleRow: { flexDirection: 'row', alignItems: 'flex-start', gap: space.lg },
-  title: { flex: 1, alignSelf: 'center' },
+  titles: { flex: 1 },
   confidenceRow: { flexDirection: 'row', alignItems: 'center', gap: space.md, marginTop: space.lg },
   hypothesisLabel: { marginTop: space.xl, marginBottom: space.sm },
   evidenceLabel: { marginTop: space.xl, paddingTop: space.xl, marginBottom: space.lg },

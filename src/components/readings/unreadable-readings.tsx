@@ -8,7 +8,7 @@ export function UnreadableReadings() {
   return (
     <StatusMessage
       isError
-      title="This text's Readings could not be opened"
+      title="This text’s Readings could not be opened"
       description="Nothing has been changed. You can add Readings once they open."
     >
       <Button icon="refresh-cw" label="Retry" onPress={() => store.reloadReadings()} />

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { formatCount } from '@/lib/format/format-count';
+import { formatUnbrokenCount } from '@/lib/format/format-count';
 import { useAllReadings, useDrafts, useTexts, useUnreadableReadingsCount } from '@/store/selectors';
 import { useStore } from '@/store/store-provider';
 
@@ -14,7 +14,7 @@ import { ClearDialog } from './clear-dialog';
 function formatContents(counts: Record<string, number>): string {
   return Object.entries(counts)
     .filter(([, count]) => count > 0)
-    .map(([noun, count]) => formatCount(count, noun))
+    .map(([noun, count]) => formatUnbrokenCount(count, noun))
     .join(', ')
     .replace(/, (?!.*, )/, ' and ');
 }
@@ -54,8 +54,8 @@ export function ClearDataRows() {
         disabled={!readingContents}
         onPress={() => setDialog('readings')}
       />
-      <View style={surfaces.divided} />
       <MenuRow
+        isDivided
         isDestructive
         isInset
         icon="trash-2"

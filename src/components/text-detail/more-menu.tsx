@@ -1,6 +1,7 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { space } from '@/constants/theme';
 import type { TextSummary } from '@/lib/records';
 import { useReadings } from '@/store/selectors';
 
@@ -27,12 +28,13 @@ export function MoreMenu({ text, onClose }: { text: TextSummary; onClose: () => 
   }
   return (
     <Overlay kind="sheet" title={text.title} onClose={onClose}>
-      <View>
+      <View style={styles.rows}>
         {canCompare && (
-          <MenuRow icon="columns" label="Compare Readings" onPress={compareReadings} />
+          <MenuRow isDivided icon="columns" label="Compare Readings" onPress={compareReadings} />
         )}
         <MenuRow
           isDestructive
+          isDivided
           icon="trash-2"
           label="Delete text"
           onPress={() => setIsDeleting(true)}
@@ -41,3 +43,7 @@ export function MoreMenu({ text, onClose }: { text: TextSummary; onClose: () => 
     </Overlay>
   );
 }
+
+const styles = StyleSheet.create({
+  rows: { marginBottom: -space.md },
+});

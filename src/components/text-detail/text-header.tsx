@@ -13,6 +13,8 @@ import { FontScaleLimit } from '../ui/font-scale-limit';
 
 /** A longer title is set smaller, so that the header leaves room for the passage. */
 const LONG_TITLE_LENGTH = 40;
+/** A longer author has a line to itself. */
+const LONG_AUTHOR_LENGTH = 26;
 
 /** The title, author and word count, or the title alone on one line. Its height animates. */
 export function TextHeader({ text, isCollapsed }: { text: TextSummary; isCollapsed: boolean }) {
@@ -69,21 +71,18 @@ function ExpandedTitle({ text: { title, author, wordCount } }: { text: TextSumma
       >
         {title}
       </AppText>
-      <View style={styles.details}>
-        {author !== '' && (
-          <>
-            <AppText tone="textMuted" numberOfLines={1} style={styles.author}>
-              {author}
-            </AppText>
-            <AppText aria-hidden tone="textMuted">
-              ·
-            </AppText>
-          </>
-        )}
-        <AppText tone="textMuted" style={styles.wordCount}>
-          {wordsLabel}
+      {author.length > LONG_AUTHOR_LENGTH ? (
+        <>
+          <AppText tone="textMuted" numberOfLines={1}>
+            {author}
+          </AppText>
+          <AppText tone="textMuted">{wordsLabel}</AppText>
+        </>
+      ) : (
+        <AppText tone="textMuted">
+          {author === '' ? wordsLabel : `${author} · ${wordsLabel}`}
         </AppText>
-      </View>
+      )}
     </FadeIn>
   );
 }
@@ -93,8 +92,5 @@ const styles = StyleSheet.create({
   content: { paddingHorizontal: space.margin, paddingVertical: space.sm },
   measuredContent: { position: 'absolute', left: 0, right: 0 },
   collapsedTitle: { textAlign: 'center' },
-  details: { flexDirection: 'row', gap: space.xs },
-  author: { flexShrink: 1 },
-  wordCount: { flexShrink: 0 },
   expanded: { paddingVertical: space.xs },
 });

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { MAX_LENGTH } from '@/constants/limits';
-import { color, space } from '@/constants/theme';
+import { color, size, space } from '@/constants/theme';
 import { useFormValue } from '@/hooks/use-form-value';
 import type { TextForm } from '@/lib/form/text-form';
 import { validateTextFields } from '@/lib/validation/text-fields';
@@ -21,7 +21,8 @@ export function BodyField({ form, hasSubmitted }: { form: TextForm; hasSubmitted
     <FormField
       id={BODY_FIELD_ID}
       multiline
-      isFlexible
+      // A blank body shrinks, which brings its error up under the placeholder.
+      isFlexible={!error}
       label="Passage text"
       placeholder="Type or paste the passage here"
       variant="prose"
@@ -31,7 +32,7 @@ export function BodyField({ form, hasSubmitted }: { form: TextForm; hasSubmitted
       value={body}
       error={error}
       onChangeText={(value) => form.setFields({ body: value })}
-      style={styles.input}
+      style={[styles.input, Boolean(error) && styles.blankInput]}
     >
       <GradientFill name="topEdge" style={styles.topEdge} />
     </FormField>
@@ -40,5 +41,6 @@ export function BodyField({ form, hasSubmitted }: { form: TextForm; hasSubmitted
 
 const styles = StyleSheet.create({
   input: { paddingTop: space.lg, paddingBottom: space.lg, color: color.textPassage },
+  blankInput: { maxHeight: size.growingField, paddingBottom: space.sm },
   topEdge: { bottom: 'auto', height: space.lg },
 });

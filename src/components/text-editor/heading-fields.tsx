@@ -11,7 +11,6 @@ import { FormField } from '../form/form-field';
 import { useKeyboardToolbar } from '../form/keyboard-toolbar';
 import { TitleField } from '../form/title-field';
 import { FontScaleLimit } from '../ui/font-scale-limit';
-import { IconCaption } from '../ui/icon-caption';
 import { BODY_FIELD_ID } from './body-field';
 
 /** The title and the author. On a short screen they make room while the body is being typed. */
@@ -32,11 +31,9 @@ export function HeadingFields({ form }: { form: TextForm }) {
         <TitleField
           maxLength={MAX_LENGTH.textTitle}
           value={title}
+          error={hasBody && title.trim() === '' ? 'Enter a title to save this text' : undefined}
           onChangeText={(value) => form.setFields({ title: value })}
         />
-        {hasBody && title.trim() === '' && (
-          <IconCaption icon="info" tone="accent" text="Enter a title to save this text" />
-        )}
         <FormField
           label="Author"
           placeholder="Author (optional)"

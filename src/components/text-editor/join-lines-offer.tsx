@@ -64,12 +64,12 @@ export function JoinLinesOffer({ form }: { form: TextForm }) {
     );
   }
   return isWrapped ? (
-    <Notice icon="align-left" message="Lines break mid-sentence" style={styles.notice}>
+    <Notice icon="align-left" message="These lines look wrapped" style={styles.notice}>
       <Button isCompact variant="plain" label="Join lines" onPress={applyJoin} />
     </Notice>
   ) : null;
 }
 
 const styles = StyleSheet.create({
-  notice: { marginVertical: space.sm },
+  notice: { marginTop: space.md },
 });

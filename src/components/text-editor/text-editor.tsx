@@ -66,5 +66,5 @@ export function TextEditor({ textId, savedFields }: TextEditorProps) {
 }
 
 const styles = StyleSheet.create({
-  fields: { flex: 1, paddingHorizontal: space.margin },
+  fields: { flex: 1, paddingHorizontal: space.margin, paddingBottom: space.sm },
 });

@@ -59,6 +59,9 @@ interface TimelineNodeProps extends LoadedText {
 function TimelineNode({ text, passage, paragraph, isOpen, onToggle }: TimelineNodeProps) {
   const { index, words } = paragraph;
   const preview = createExcerpt(paragraph.text, PREVIEW_LENGTH);
+  // The cut may fall inside a word, which is dimmed so that the preview trails off.
+  const isCut = preview.length < paragraph.text.length && preview.endsWith('…');
+  const cutWordStart = isCut ? preview.lastIndexOf(' ') + 1 : preview.length;
   const isLast = index === passage.paragraphs.length - 1;
 
   return (
@@ -83,7 +86,10 @@ function TimelineNode({ text, passage, paragraph, isOpen, onToggle }: TimelineNo
         </View>
         {!isOpen && (
           <AppText variant="proseSmall" tone="textPassage" style={[styles.content, styles.preview]}>
-            {preview}
+            {preview.slice(0, cutWordStart)}
+            <AppText variant="proseSmall" tone="textMuted">
+              {preview.slice(cutWordStart)}
+            </AppText>
           </AppText>
         )}
       </Touchable>

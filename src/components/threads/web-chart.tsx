@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Line } from 'react-native-svg';
 
-import { chartSize, color, maxFontScale, opacity, size, space } from '@/constants/theme';
+import { chartSize, color, opacity, size, space, typography } from '@/constants/theme';
 import { useMeasuredWidth } from '@/hooks/use-measured-width';
 import type { Name } from '@/lib/analysis/types';
 import type { CharacterWeb } from '@/lib/charts/character-web';
@@ -11,17 +11,15 @@ import { formatCount } from '@/lib/format/format-count';
 import { AppText } from '../ui/app-text';
 import { surfaces } from '../ui/surfaces';
 import { Touchable } from '../ui/touchable';
+import { WebNodeLabel } from './web-node-label';
 
 interface WebChartProps {
   web: CharacterWeb;
   onNamePress: (name: Name) => void;
 }
 
-const { webHeight, webLabelHeight, minWebLabelWidth, minNodeRadius, maxNodeRadius, maxLinkWidth } =
+const { webHeight, minWebLabelWidth, webLabelGap, minNodeRadius, maxNodeRadius, maxLinkWidth } =
   chartSize;
-
-/** A label's text starts at its node. */
-const LABEL_ALIGNMENTS = { left: 'right', center: 'center', right: 'left' } as const;
 
 function interpolateValue(min: number, max: number, fraction: number): number {
   return min + (max - min) * fraction;
@@ -41,14 +39,17 @@ function describeNode({ names, links }: CharacterWeb, index: number): string {
 export function WebChart({ web, onNamePress }: WebChartProps) {
   const { width, onLayout } = useMeasuredWidth();
   const { names, links } = web;
-  const nodes = layOutWeb(names.length, {
+  const maxMentionCount = Math.max(...names.map(({ count }) => count));
+  const radii = names.map(({ count }) =>
+    interpolateValue(minNodeRadius, maxNodeRadius, count / maxMentionCount),
+  );
+  const nodes = layOutWeb(radii, {
     width,
     height: webHeight,
-    labelHeight: webLabelHeight,
+    lineHeight: typography.chartLabel.lineHeight,
     minLabelWidth: minWebLabelWidth,
-    labelOffset: maxNodeRadius,
+    labelGap: webLabelGap,
   });
-  const maxMentionCount = Math.max(...names.map(({ count }) => count));
   const maxSharedCount = Math.max(...links.map(({ paragraphCount }) => paragraphCount));
 
   return (
@@ -79,29 +80,15 @@ export function WebChart({ web, onNamePress }: WebChartProps) {
               key={index}
               cx={x}
               cy={y}
-              r={interpolateValue(
-                minNodeRadius,
-                maxNodeRadius,
-                names[index]!.count / maxMentionCount,
-              )}
+              r={radii[index]}
               fill={color.accent}
               stroke={color.surface}
               strokeWidth={size.rule}
             />
           ))}
         </Svg>
-        {nodes.map(({ label: { side, isAbove, ...box } }, index) => (
-          <View key={index} aria-hidden style={[styles.label, isAbove && styles.labelAbove, box]}>
-            <AppText
-              variant="chartLabel"
-              numberOfLines={2}
-              adjustsFontSizeToFit
-              maxFontSizeMultiplier={maxFontScale.compact}
-              style={{ textAlign: LABEL_ALIGNMENTS[side] }}
-            >
-              {names[index]!.name}
-            </AppText>
-          </View>
+        {nodes.map(({ label }, index) => (
+          <WebNodeLabel key={index} name={names[index]!.name} label={label} />
         ))}
         {nodes.map(({ x, y }, index) => (
           <Touchable
@@ -121,9 +108,7 @@ export function WebChart({ web, onNamePress }: WebChartProps) {
 }
 
 const styles = StyleSheet.create({
-  card: { marginBottom: space.md, paddingTop: 0, paddingHorizontal: space.xs },
-  label: { position: 'absolute', minHeight: webLabelHeight },
-  labelAbove: { justifyContent: 'flex-end' },
+  card: { gap: space.md, marginBottom: space.md, paddingHorizontal: space.md },
   node: { position: 'absolute' },
   legend: { textAlign: 'center' },
 });

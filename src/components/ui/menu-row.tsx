@@ -4,6 +4,7 @@ import { size, space } from '@/constants/theme';
 
 import { AppText } from './app-text';
 import { Icon, type IconName } from './icon';
+import { surfaces } from './surfaces';
 import { Touchable, type TouchableProps } from './touchable';
 
 interface MenuRowProps extends Omit<TouchableProps, 'style'> {
@@ -13,16 +14,26 @@ interface MenuRowProps extends Omit<TouchableProps, 'style'> {
   isDestructive?: boolean;
   /** Pads the sides, for a row inside a card. */
   isInset?: boolean;
+  /** Draws a hairline above the row. */
+  isDivided?: boolean;
 }
 
-export function MenuRow({ icon, label, detail, isDestructive, isInset, ...rest }: MenuRowProps) {
+export function MenuRow({
+  icon,
+  label,
+  detail,
+  isDestructive,
+  isInset,
+  isDivided,
+  ...rest
+}: MenuRowProps) {
   const enabledTone = isDestructive ? 'danger' : 'textPrimary';
   const tone = rest.disabled ? 'textMuted' : enabledTone;
   return (
     <Touchable
       aria-label={label}
       accessibilityHint={detail}
-      style={[styles.row, isInset && styles.inset]}
+      style={[styles.row, isInset && styles.inset, isDivided && surfaces.divided]}
       {...rest}
     >
       <Icon name={icon} tone={tone} />

@@ -1,4 +1,5 @@
-import { ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
+import { useState, type PropsWithChildren } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { space } from '@/constants/theme';
 import { useBarLayout } from '@/hooks/use-bar-layout';
@@ -6,17 +7,20 @@ import { useBarLayout } from '@/hooks/use-bar-layout';
 import { FadedViewport } from './faded-viewport';
 
 /** A short scrolling page, without a scrollbar and clear of the bottom bar. */
-export function ScrollArea(props: ScrollViewProps) {
+export function ScrollArea({ children }: PropsWithChildren) {
   const { clearance } = useBarLayout();
+  const [isScrolled, setIsScrolled] = useState(false);
   return (
-    <FadedViewport>
+    <FadedViewport isScrolled={isScrolled}>
       <ScrollView
         // A dialog opened from here would otherwise lose its first tap to hiding the keyboard.
         keyboardShouldPersistTaps="handled"
         showsVerticalScrollIndicator={false}
         contentContainerStyle={[styles.content, { paddingBottom: clearance }]}
-        {...props}
-      />
+        onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
+      >
+        {children}
+      </ScrollView>
     </FadedViewport>
   );
 }

@@ -46,6 +46,7 @@ export function VirtualList<Item>({
   const { clearance } = useBarLayout();
   // The list stays hidden until it has reached this position, so that its top does not flash.
   const [pendingPosition, setPendingPosition] = useState(getInitialPosition);
+  const [isScrolled, setIsScrolled] = useState(false);
 
   const paddingBottom = clearance + extraClearance;
   const { jumpTo, alignList, endJump } = useListJump(listRef, paddingBottom, () =>
@@ -70,6 +71,7 @@ export function VirtualList<Item>({
   }));
 
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
+    setIsScrolled(nativeEvent.contentOffset.y > 0);
     alignList();
     const list = listRef.current;
     const index = list?.getFirstVisibleIndex() ?? 0;
@@ -83,7 +85,7 @@ export function VirtualList<Item>({
   }
 
   return (
-    <FadedViewport>
+    <FadedViewport isScrolled={isScrolled}>
       <View style={[styles.list, pendingPosition && styles.hidden]}>
         <FlashList
           ref={listRef}

@@ -1,20 +1,19 @@
 export interface WebMetrics {
   width: number;
   height: number;
-  labelHeight: number;
-  /** The width that is left for a label beside the outermost node. */
+  lineHeight: number;
   minLabelWidth: number;
-  /** The vertical distance from a node's center to its label. */
-  labelOffset: number;
+  /** The space between a node and its label. */
+  labelGap: number;
 }
 
-interface WebLabel {
-  left: number;
-  top: number;
-  width: number;
+export interface WebLabel {
+  box: { left: number; top: number; width: number; height: number };
   /** Where the label lies, seen from the chart's center. */
   side: 'left' | 'center' | 'right';
   isAbove: boolean;
+  /** Text up to this wide is centered on the node. Wider text extends away from the center. */
+  centeredWidth: number;
 }
 
 interface WebNodeLayout {
@@ -23,32 +22,55 @@ interface WebNodeLayout {
   label: WebLabel;
 }
 
+/** The most that the ellipse is wider than it is high. */
+const MAX_ASPECT_RATIO = 1.25;
+
 /**
- * Positions `nodeCount` nodes on an ellipse, clockwise from the top. No line between two nodes
- * leaves the ellipse, so each label extends from its node away from the center, clear of them all.
+ * Positions a node for each of `nodeRadii` on an ellipse, clockwise from the top. No line leaves the
+ * polygon of the nodes, so each label lies outside it: above or below its node, and reaching toward
+ * the center only as far as the line to the next node allows.
  */
-export function layOutWeb(nodeCount: number, metrics: WebMetrics): WebNodeLayout[] {
-  const { width, height, labelHeight, minLabelWidth, labelOffset } = metrics;
-  const angles = Array.from({ length: nodeCount }, (_, index) => (2 * Math.PI * index) / nodeCount);
-  const radiusX = (width / 2 - minLabelWidth) / Math.max(...angles.map(Math.sin));
-  const radiusY = height / 2 - labelOffset - labelHeight;
-  // A centered label fills the gap between the labels of the two adjacent nodes.
-  const centerWidth = 2 * radiusX * Math.sin((2 * Math.PI) / nodeCount);
+export function layOutWeb(nodeRadii: readonly number[], metrics: WebMetrics): WebNodeLayout[] {
+  const { width, height, lineHeight, minLabelWidth, labelGap } = metrics;
+  const step = (2 * Math.PI) / nodeRadii.length;
+  const radiusY = height / 2 - Math.max(...nodeRadii) - labelGap - lineHeight;
 
-  function getLabelColumn(x: number, index: number): Pick<WebLabel, 'side' | 'left' | 'width'> {
-    if (index === 0 || index === nodeCount / 2) {
-      return { side: 'center', left: x - centerWidth / 2, width: centerWidth };
-    }
-    return index < nodeCount / 2
-      ? { side: 'right', left: x, width: width - x }
-      : { side: 'left', left: 0, width: x };
-  }
-
-  return angles.map((angle, index) => {
-    const x = width / 2 + radiusX * Math.sin(angle);
+  // `unitX` and `unitEdge` are distances from the center line, as fractions of `radiusX`.
+  const nodes = nodeRadii.map((nodeRadius, index) => {
+    const angle = step * Math.min(index, nodeRadii.length - index);
+    const isAbove = 4 * Math.min(index, nodeRadii.length - index) < nodeRadii.length;
+    const nextAngle = isAbove ? angle - step : angle + step;
+    const unitX = Math.sin(angle);
+    const riseY = radiusY * Math.abs(Math.cos(nextAngle) - Math.cos(angle));
+    const unitReach = ((nodeRadius + labelGap / 2) * (unitX - Math.sin(nextAngle))) / riseY;
     const y = height / 2 - radiusY * Math.cos(angle);
-    const isAbove = Math.round(y) < Math.round(height / 2);
-    const top = isAbove ? y - labelOffset - labelHeight : y + labelOffset;
-    return { x, y, label: { ...getLabelColumn(x, index), top, isAbove } };
+    return { y, isAbove, unitX, unitEdge: Math.max(unitX - unitReach, unitX / 2) };
+  });
+  const radiusX = Math.min(
+    radiusY * MAX_ASPECT_RATIO,
+    (width / 2 - minLabelWidth) / Math.max(...nodes.map(({ unitEdge }) => unitEdge)),
+  );
+
+  return nodes.map(({ y, isAbove, unitX, unitEdge }, index) => {
+    const offset = nodeRadii[index]! + labelGap;
+    const getRows = (lineCount: number) => ({
+      top: isAbove ? y - offset - lineCount * lineHeight : y + offset,
+      height: lineCount * lineHeight,
+    });
+    if (index === 0 || index === nodes.length / 2) {
+      const box = { left: 0, width, ...getRows(1) };
+      return { x: width / 2, y, label: { box, side: 'center', isAbove, centeredWidth: 0 } };
+    }
+
+    const side = index < nodes.length / 2 ? 'right' : 'left';
+    const labelWidth = width / 2 - radiusX * unitEdge;
+    const box = {
+      left: side === 'right' ? width - labelWidth : 0,
+      width: labelWidth,
+      ...getRows(2),
+    };
+    const centeredWidth = Math.min(2 * radiusX * (unitX - unitEdge), labelWidth);
+    const x = width / 2 + (side === 'right' ? radiusX : -radiusX) * unitX;
+    return { x, y, label: { box, side, isAbove, centeredWidth } };
   });
 }

@@ -12,6 +12,11 @@ export function formatCount(count: number, noun: string): string {
   return `${formatNumber(count)} ${pluralizeNoun(count, noun)}`;
 }
 
+/** Like `formatCount`, with a no-break space, for a count inside a sentence that wraps. */
+export function formatUnbrokenCount(count: number, noun: string): string {
+  return formatCount(count, noun).replace(' ', '\u00A0');
+}
+
 export function formatLimitMessage(fieldName: string, maxLength: number): string {
   return `${fieldName} limit reached (${formatCount(maxLength, 'character')})`;
 }

@@ -1,83 +1,88 @@
 import { describe, expect, it } from 'vitest';
 
-import { layOutWeb } from '../web-layout';
+import { layOutWeb, type WebLabel } from '../web-layout';
 
-const HEIGHT = 290;
-const LABEL_HEIGHT = 36;
-/** Absorbs floating-point error between labels that touch. */
+const METRICS = { height: 280, lineHeight: 15, minLabelWidth: 74, labelGap: 5 };
+/** Absorbs floating-point error between shapes that touch. */
 const TOLERANCE = 0.001;
 const CASES = [3, 4, 5, 6, 7, 8].flatMap((nodeCount) =>
-  [270, 340].map((width) => ({ nodeCount, width })),
+  [254, 324].flatMap((width) => [6, 13].map((radius) => ({ nodeCount, width, radius }))),
 );
 
-function layOutNodes(nodeCount: number, width: number) {
-  return layOutWeb(nodeCount, {
-    width,
-    height: HEIGHT,
-    labelHeight: LABEL_HEIGHT,
-    minLabelWidth: 76,
-    labelOffset: 13,
-  });
-}
+type Box = WebLabel['box'];
 
-/** Returns 101 points along the line between each two nodes. */
-function sampleLinks(nodeCount: number, width: number) {
-  const nodes = layOutNodes(nodeCount, width);
-  const fractions = Array.from({ length: 101 }, (_, index) => index / 100);
-  return nodes.flatMap((from) =>
-    nodes.flatMap((to) =>
-      fractions.map((fraction) => ({
-        x: from.x + (to.x - from.x) * fraction,
-        y: from.y + (to.y - from.y) * fraction,
-      })),
-    ),
+function doBoxesOverlap(first: Box, second: Box): boolean {
+  return (
+    first.left + TOLERANCE < second.left + second.width &&
+    second.left + TOLERANCE < first.left + first.width &&
+    first.top + TOLERANCE < second.top + second.height &&
+    second.top + TOLERANCE < first.top + first.height
   );
 }
 
-function layOutLabels(nodeCount: number, width: number) {
-  return layOutNodes(nodeCount, width).map(({ label }) => ({
-    left: label.left + TOLERANCE,
-    right: label.left + label.width - TOLERANCE,
-    top: label.top + TOLERANCE,
-    bottom: label.top + LABEL_HEIGHT - TOLERANCE,
-  }));
+function createSquare(x: number, y: number, radius: number): Box {
+  return { left: x - radius, top: y - radius, width: 2 * radius, height: 2 * radius };
 }
 
-describe('layOutWeb', () => {
-  it.each(CASES)('keeps $nodeCount labels inside a chart $width wide', ({ nodeCount, width }) => {
-    const clippedLabels = layOutLabels(nodeCount, width).filter(
-      ({ left, right, top, bottom }) => left < 0 || top < 0 || right > width || bottom > HEIGHT,
-    );
+describe.each(CASES)(
+  '$nodeCount nodes of radius $radius, $width wide',
+  ({ nodeCount, width, radius }) => {
+    // The first node is the most mentioned name, which always has the largest radius.
+    const radii = Array.from({ length: nodeCount }, (_, index) => (index === 0 ? 13 : radius));
+    const nodes = layOutWeb(radii, { ...METRICS, width });
+    const boxes = nodes.map(({ label }) => label.box);
 
-    expect(clippedLabels).toEqual([]);
-  });
+    function findOverlappingLabels(shapes: Box[]): Box[] {
+      return boxes.filter((box) =>
+        shapes.some((shape) => shape !== box && doBoxesOverlap(box, shape)),
+      );
+    }
 
-  it.each(CASES)('separates $nodeCount labels in a chart $width wide', ({ nodeCount, width }) => {
-    const labels = layOutLabels(nodeCount, width);
-    const overlappingLabels = labels.filter((label, index) =>
-      labels
-        .slice(0, index)
-        .some(
-          (other) =>
-            label.left < other.right &&
-            other.left < label.right &&
-            label.top < other.bottom &&
-            other.top < label.bottom,
-        ),
-    );
-
-    expect(overlappingLabels).toEqual([]);
-  });
-
-  it.each(CASES)(
-    'keeps $nodeCount labels off every line at $width wide',
-    ({ nodeCount, width }) => {
-      const points = sampleLinks(nodeCount, width);
-      const crossedLabels = layOutLabels(nodeCount, width).filter(({ left, right, top, bottom }) =>
-        points.some(({ x, y }) => left < x && x < right && top < y && y < bottom),
+    it('keeps the labels inside the chart', () => {
+      const clippedBoxes = boxes.filter(
+        (box) =>
+          Math.min(
+            box.left,
+            box.top,
+            width - box.left - box.width,
+            METRICS.height - box.top - box.height,
+          ) < -TOLERANCE,
       );
 
-      expect(crossedLabels).toEqual([]);
-    },
-  );
-});
+      expect(clippedBoxes).toEqual([]);
+    });
+
+    it('gives each label the minimum width', () => {
+      expect(Math.min(...boxes.map((box) => box.width))).toBeGreaterThan(
+        METRICS.minLabelWidth - TOLERANCE,
+      );
+    });
+
+    it('separates the labels', () => {
+      expect(findOverlappingLabels(boxes)).toEqual([]);
+    });
+
+    it('keeps the labels off the nodes', () => {
+      const squares = nodes.map(({ x, y }, index) => createSquare(x, y, radii[index]!));
+
+      expect(findOverlappingLabels(squares)).toEqual([]);
+    });
+
+    it('keeps the labels off every line', () => {
+      const fractions = Array.from({ length: 100 }, (_, index) => index / 100);
+      const points = nodes.flatMap((from) =>
+        nodes.flatMap((to) =>
+          fractions.map((fraction) =>
+            createSquare(
+              from.x + (to.x - from.x) * fraction,
+              from.y + (to.y - from.y) * fraction,
+              0,
+            ),
+          ),
+        ),
+      );
+
+      expect(findOverlappingLabels(points)).toEqual([]);
+    });
+  },
+);
