@@ -30,7 +30,7 @@ test('dragging the progress line names the paragraph and scrolls to it', async (
   await expect(getText(page, /^Paragraph \d+ of/)).toBeHidden();
 });
 
-test('swiping a text and confirming deletes it for good', async ({ page }) => {
+test('swiping a text and confirming deletes it permanently', async ({ page }) => {
   await launchWithTexts(page, SAMPLE_TEXTS);
 
   await swipeLeft(getButton(page, /^Late Orchard/));

@@ -5,6 +5,5 @@ export const MESSAGE = {
   saveFailed: "Couldn't save — storage is full or unavailable",
   invalidConfidence: `Enter a whole number from ${CONFIDENCE.min} to ${CONFIDENCE.max}`,
   duplicateEvidence: 'This Reading already has that line',
-  evidenceNotFound: 'Not found in current text',
   noneFound: 'None found in this text',
 } as const;

@@ -74,10 +74,10 @@ export function useListJump<Item>(
     }
   }
 
-  function jumpTo(position: ListPosition) {
+  function jumpToPosition(position: ListPosition) {
     jumpRef.current = { position };
     alignList();
   }
 
-  return { jumpTo, alignList, endJump };
+  return { jumpToPosition, alignList, endJump };
 }

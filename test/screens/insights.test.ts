@@ -145,7 +145,7 @@ describe('Analysis', () => {
     await renderLibrary(createLibrary(body), '/texts/harbour');
   }
 
-  it('does not hold up Passage', async () => {
+  it('does not block the Passage segment', async () => {
     await openText(createBody(20_001));
 
     expect(getPassageRow('So on.')).toBeOnTheScreen();

@@ -102,7 +102,7 @@ describe('Not found', () => {
     ['/texts/harbour/echo?index=9', 'This page isn’t here'],
     ['/texts/harbour/pick-evidence', 'This page isn’t here'],
     ['/texts/harbour/no/such/page', 'This page isn’t here'],
-  ] as const)('%s says so and leads back', async (href, heading) => {
+  ] as const)('%s shows the not-found screen, which leads back', async (href, heading) => {
     await renderLibrary(createHarbourLibrary(), href);
     expect(getHeading(heading)).toBeOnTheScreen();
 

@@ -147,6 +147,16 @@ describe('Confidence', () => {
     expect(getField('Confidence percent')).toHaveDisplayValue('7');
   });
 
+  it('accepts digits again once Backspace removes a refused decimal point', async () => {
+    await fillFields({ 'Confidence percent': '' });
+    await typeText('Confidence percent', '.8');
+    expect(getField('Confidence percent')).toHaveDisplayValue('');
+
+    await typeText('Confidence percent', '{Backspace}8');
+
+    expect(getField('Confidence percent')).toHaveDisplayValue('8');
+  });
+
   it('refuses to save an empty field', async () => {
     await fillFields({ ...READING_FIELDS, 'Confidence percent': '' });
 

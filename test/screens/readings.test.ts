@@ -67,7 +67,7 @@ describe('Reading Editor', () => {
     expect(getEditorQuotes()).toEqual(WAITING_READING.quotes);
   });
 
-  it('does not save past a pasted quote that is not in the passage', async () => {
+  it('blocks Save while the pasted quote is not in the passage', async () => {
     await renderHarbour('/readings/waiting/edit');
     await fillFields({ 'Paste a quote': 'No such line' });
 

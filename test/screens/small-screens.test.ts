@@ -31,7 +31,7 @@ describe('Text Editor with the keyboard up', () => {
   it.each([
     ['a short screen', 568, 1],
     ['a large font scale', 844, 2],
-  ])('gives the room of the title to the body on %s', async (_name, height, fontScale) => {
+  ])('hides the title while the body has focus, on %s', async (_name, height, fontScale) => {
     setWindow(height, fontScale);
     await renderLibrary([], '/texts/new');
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-import { pressButton, pressWords } from '../support/actions';
+import { pressButton, pressButtons, pressWords } from '../support/actions';
 import { getButton, getHeading } from '../support/queries';
 import { renderLibrary } from '../support/render-app';
 import { createHarbourLibrary } from '../support/seeds';
@@ -38,5 +38,19 @@ describe('System back in Passage', () => {
     await performSystemBack();
 
     expect(getButton('Add text')).toBeOnTheScreen();
+  });
+});
+
+describe('System back in the picker', () => {
+  it('closes Find', async () => {
+    await renderLibrary(createHarbourLibrary(), '/texts/harbour/new-reading');
+    await pressButtons('Add evidence', 'Find');
+
+    await performSystemBack();
+
+    expect(screen.queryByLabelText('Find in passage')).toBeNull();
+    expect(
+      getHeading(Platform.OS === 'android' ? 'Choose evidence' : 'New Reading'),
+    ).toBeOnTheScreen();
   });
 });

@@ -61,7 +61,7 @@ describe('Character Web', () => {
     expect(screen.getByText(/^A web is drawn here once/)).toBeOnTheScreen();
   });
 
-  it('says so when the text has no names', async () => {
+  it('shows the empty state when the text has no names', async () => {
     await openThreads('The sky grew dark.');
 
     expect(getHeading('No capitalized names found.')).toBeOnTheScreen();

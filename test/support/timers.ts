@@ -9,7 +9,10 @@ export async function advanceTime(durationMs: number): Promise<void> {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
-/** Renders a few frames, in which storage calls, navigation and list layout complete, and checks the result. */
+/**
+ * Renders a few frames, in which storage calls, navigation and list layout complete. Then runs
+ * `assertNoStrayText`, so that every state that a test reaches is checked.
+ */
 export async function waitUntilIdle(): Promise<void> {
   for (let frame = 0; frame < IDLE_FRAME_COUNT; frame++) {
     await advanceTime(FRAME_MS);

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { MESSAGE } from '@/constants/messages';
 import { maxFontScale, space } from '@/constants/theme';
+import { useAndroidBack } from '@/hooks/use-android-back';
 import { useTemporaryMark } from '@/hooks/use-temporary-mark';
 import { useWriteAction } from '@/hooks/use-write-action';
 import { getAllEvidence, getFoundSpans } from '@/lib/evidence/citations';
@@ -50,6 +51,7 @@ export function EvidencePicker({
   const replacedOffset = replacedLine && estimateEvidenceOffset(passage.body, replacedLine);
 
   useEffect(() => () => setRequest(null), [setRequest]);
+  useAndroidBack(isFindOpen, () => setIsFindOpen(false));
 
   async function pickSpan(span: Span) {
     // The screen still takes taps while it slides away.

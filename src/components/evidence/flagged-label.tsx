@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 
-import { MESSAGE } from '@/constants/messages';
 import { space } from '@/constants/theme';
 
 import { Chip } from '../ui/chip';
@@ -13,7 +12,7 @@ export function FlaggedLabel({ onChooseAgain }: { onChooseAgain?: () => void }) 
       <IconCaption
         icon="alert-circle"
         tone="danger"
-        text={MESSAGE.evidenceNotFound}
+        text="Not found in current text"
         style={styles.caption}
       />
       {onChooseAgain && <Chip label="Choose again" onPress={onChooseAgain} />}

@@ -16,7 +16,7 @@ const LISTS = {
     noun: 'sentence',
     rule: `more than ${TENSION_THRESHOLD} words`,
     tone: 'tension',
-    describeNearest: ({ sentences }: Analysis) =>
+    formatEmptyReason: ({ sentences }: Analysis) =>
       `The longest sentence has ${formatCount(
         sentences.reduce((max, { words }) => Math.max(max, words), 0),
         'word',
@@ -27,7 +27,7 @@ const LISTS = {
     noun: 'paragraph',
     rule: `fewer than ${SILENCE_THRESHOLD} words`,
     tone: 'silence',
-    describeNearest: ({ paragraphs }: Analysis) =>
+    formatEmptyReason: ({ paragraphs }: Analysis) =>
       `The shortest paragraph has ${formatCount(
         paragraphs.reduce((min, { words }) => Math.min(min, words), Infinity),
         'word',
@@ -42,7 +42,7 @@ export function LengthList({
   analysis,
   kind,
 }: AnalyzedText & { kind: keyof typeof LISTS }) {
-  const { title, noun, rule, tone, describeNearest } = LISTS[kind];
+  const { title, noun, rule, tone, formatEmptyReason } = LISTS[kind];
   const items: readonly (Span & { words: number })[] = analysis[kind];
 
   return (
@@ -56,7 +56,7 @@ export function LengthList({
         <StatusMessage
           icon="bar-chart-2"
           title={MESSAGE.noneFound}
-          description={describeNearest(analysis)}
+          description={formatEmptyReason(analysis)}
         />
       }
       renderItem={(item) => (

@@ -9,7 +9,7 @@ interface BodyFallbackProps {
   status: 'loading' | 'unreadable';
 }
 
-/** Stands in for content that needs a body which is not in memory. */
+/** Renders the loading or error state of a body that is not in memory. */
 export function BodyFallback({ textId, status }: BodyFallbackProps) {
   const store = useStore();
   if (status === 'loading') {

@@ -13,7 +13,9 @@ import { ParagraphMargin, VerseMargin } from './margins';
 export interface PassageLineHandlers {
   onSegmentPress: (segment: Segment) => void;
   onSegmentLongPress: (segment: Segment) => void;
-  onAccessibilityAction: (actionName: string, row: PassageRow) => void;
+  onSelectRow: (row: PassageRow) => void;
+  /** Absent where the passage does not lead to Readings. */
+  onShowReadings?: (row: PassageRow) => void;
 }
 
 interface PassageLineProps extends PassageLineHandlers {
@@ -44,7 +46,8 @@ export const PassageLine = memo(function PassageLine({
   activeEnd,
   onSegmentPress,
   onSegmentLongPress,
-  onAccessibilityAction,
+  onSelectRow,
+  onShowReadings,
 }: PassageLineProps) {
   const rowEvidence = evidenceSpans.filter((span) => doSpansOverlap(span, row));
   const highlights = matches ? sliceSpans(matches, row) : rowEvidence;
@@ -62,10 +65,12 @@ export const PassageLine = memo(function PassageLine({
       <View
         accessible
         accessibilityActions={
-          rowEvidence.length > 0 ? [SELECT_ACTION, READINGS_ACTION] : [SELECT_ACTION]
+          onShowReadings && rowEvidence.length > 0
+            ? [SELECT_ACTION, READINGS_ACTION]
+            : [SELECT_ACTION]
         }
         onAccessibilityAction={({ nativeEvent }) =>
-          onAccessibilityAction(nativeEvent.actionName, row)
+          nativeEvent.actionName === READINGS_ACTION.name ? onShowReadings?.(row) : onSelectRow(row)
         }
         style={styles.content}
       >

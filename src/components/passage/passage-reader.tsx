@@ -17,7 +17,7 @@ import { SelectionHint } from './selection-hint';
 interface PassageReaderProps extends PassageScrollProps, FindVisibilityProps {
   textId: string;
   passage: Passage;
-  /** A span to land on. It is marked briefly, or selected if `isTargetSelected`. */
+  /** The span to scroll to on mount. It is marked briefly, or selected if `isTargetSelected`. */
   target?: Span | null;
   isTargetSelected?: boolean;
   bottomBar: ReactNode;

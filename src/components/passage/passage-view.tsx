@@ -88,13 +88,11 @@ export function PassageView({
     }
   });
 
-  const onAccessibilityAction = useStableCallback((actionName: string, row: PassageRow) => {
-    if (actionName === 'readings' && onEvidencePress) {
-      onEvidencePress(row, null);
-    } else {
-      selectSpan(selectFirstSentence(passage, row));
-    }
-  });
+  const onSelectRow = useStableCallback((row: PassageRow) =>
+    selectSpan(selectFirstSentence(passage, row)),
+  );
+  const showReadings = useStableCallback((row: PassageRow) => onEvidencePress?.(row, null));
+  const onShowReadings = onEvidencePress && showReadings;
 
   const panelClearance = selection ? Math.max(panelHeight - size.bar, 0) : 0;
   return (
@@ -108,7 +106,7 @@ export function PassageView({
           isFinding ? (find.matches[find.activeIndex] ?? null) : (selection ?? markedSpan)
         }
         extraClearance={isFindOpen ? keyboardHeight : panelClearance}
-        handlers={{ onSegmentPress, onSegmentLongPress, onAccessibilityAction }}
+        handlers={{ onSegmentPress, onSegmentLongPress, onSelectRow, onShowReadings }}
         {...listProps}
       />
       {isFindOpen && <FindBar find={find} onDone={closeFind} />}

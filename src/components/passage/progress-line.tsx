@@ -34,11 +34,11 @@ export function ProgressLine({ passage, progress, onSeek }: ProgressLineProps) {
   const paragraphIndex = passage.rows[index]!.paragraphIndex;
   const label = `${formatParagraphNumber(paragraphIndex)} of ${formatNumber(passage.paragraphs.length)}`;
 
-  function seekTo(targetProgress: number): number {
+  function dragToProgress(targetProgress: number) {
     const clampedProgress = clampValue(targetProgress, 0, 1);
     const { index: rowIndex } = getRowPosition(passage.rows, clampedProgress * passage.body.length);
     onSeek(passage.rows[rowIndex]!.start);
-    return clampedProgress;
+    setDragProgress(clampedProgress);
   }
 
   const drag = Gesture.Pan()
@@ -46,7 +46,7 @@ export function ProgressLine({ passage, progress, onSeek }: ProgressLineProps) {
     .runOnJS(true)
     .activeOffsetX([-space.xs, space.xs])
     .hitSlop(HIT_SLOP)
-    .onUpdate(({ x }) => setDragProgress(seekTo(x / width)))
+    .onUpdate(({ x }) => dragToProgress(x / width))
     .onFinalize(() => setDragProgress(null));
 
   return (
@@ -55,7 +55,8 @@ export function ProgressLine({ passage, progress, onSeek }: ProgressLineProps) {
         label="Position in passage"
         value={{ min: 1, max: passage.paragraphs.length, now: paragraphIndex + 1, text: label }}
         hitSlop={HIT_SLOP}
-        onStep={(step) => seekTo(progress + step * ACCESSIBILITY_STEP)}
+        // Unlike a drag, a step does not snap to a row, which may be longer than the step.
+        onStep={(step) => onSeek((progress + step * ACCESSIBILITY_STEP) * passage.body.length)}
         onLayout={onLayout}
         style={styles.target}
       >

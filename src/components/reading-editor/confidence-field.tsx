@@ -79,6 +79,8 @@ export function ConfidenceField({ confidence, error, onChange }: ConfidenceField
           inputMode="numeric"
           value={value}
           onChangeText={handleChangeText}
+          // In an empty field, Backspace changes no text, but it must still end a refused entry.
+          onKeyPress={({ nativeEvent }) => nativeEvent.key === 'Backspace' && setRefusedInput('')}
           frameStyle={[styles.numberFrame, { width: size.numberField * fontScale }]}
           style={styles.number}
         >

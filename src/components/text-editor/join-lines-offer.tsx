@@ -64,7 +64,7 @@ export function JoinLinesOffer({ form }: { form: TextForm }) {
     );
   }
   return isWrapped ? (
-    <Notice icon="align-left" message="These lines look wrapped" style={styles.notice}>
+    <Notice icon="align-left" message="Lines look wrapped" style={styles.notice}>
       <Button isCompact variant="plain" label="Join lines" onPress={applyJoin} />
     </Notice>
   ) : null;

@@ -18,8 +18,10 @@ interface WebChartProps {
   onNamePress: (name: Name) => void;
 }
 
-const { webHeight, minWebLabelWidth, webLabelGap, minNodeRadius, maxNodeRadius, maxLinkWidth } =
-  chartSize;
+/** From this many names on, the chart is taller. */
+const CROWDED_NAME_COUNT = 7;
+
+const { minWebLabelWidth, webLabelGap, minNodeRadius, maxNodeRadius, maxLinkWidth } = chartSize;
 
 function interpolateValue(min: number, max: number, fraction: number): number {
   return min + (max - min) * fraction;
@@ -39,13 +41,15 @@ function describeNode({ names, links }: CharacterWeb, index: number): string {
 export function WebChart({ web, onNamePress }: WebChartProps) {
   const { width, onLayout } = useMeasuredWidth();
   const { names, links } = web;
+  const height =
+    names.length < CROWDED_NAME_COUNT ? chartSize.webHeight : chartSize.crowdedWebHeight;
   const maxMentionCount = Math.max(...names.map(({ count }) => count));
   const radii = names.map(({ count }) =>
     interpolateValue(minNodeRadius, maxNodeRadius, count / maxMentionCount),
   );
   const nodes = layOutWeb(radii, {
     width,
-    height: webHeight,
+    height,
     lineHeight: typography.chartLabel.lineHeight,
     minLabelWidth: minWebLabelWidth,
     labelGap: webLabelGap,
@@ -55,7 +59,7 @@ export function WebChart({ web, onNamePress }: WebChartProps) {
   return (
     <View style={[surfaces.card, styles.card]}>
       <View onLayout={onLayout}>
-        <Svg aria-hidden width="100%" height={webHeight}>
+        <Svg aria-hidden width="100%" height={height}>
           {links.map(({ fromIndex, toIndex, paragraphCount }) => {
             const strength = paragraphCount / maxSharedCount;
             return (

@@ -49,7 +49,7 @@ export function VirtualList<Item>({
   const [isScrolled, setIsScrolled] = useState(false);
 
   const paddingBottom = clearance + extraClearance;
-  const { jumpTo, alignList, endJump } = useListJump(listRef, paddingBottom, () =>
+  const { jumpToPosition, alignList, endJump } = useListJump(listRef, paddingBottom, () =>
     setPendingPosition(undefined),
   );
 
@@ -57,7 +57,7 @@ export function VirtualList<Item>({
   const isFocused = useIsFocused();
   const lastPositionRef = useRef<ListPosition>(undefined);
   const restorePosition = useEffectEvent(
-    () => lastPositionRef.current && jumpTo(lastPositionRef.current),
+    () => lastPositionRef.current && jumpToPosition(lastPositionRef.current),
   );
   useEffect(() => {
     if (isFocused) {
@@ -66,7 +66,7 @@ export function VirtualList<Item>({
   }, [isFocused]);
 
   useImperativeHandle(ref, () => ({
-    scrollToPosition: jumpTo,
+    scrollToPosition: jumpToPosition,
     scrollToTop: () => listRef.current?.scrollToTop(),
   }));
 
@@ -105,7 +105,7 @@ export function VirtualList<Item>({
           onScrollBeginDrag={endJump}
           onContentSizeChange={alignList}
           onCommitLayoutEffect={alignList}
-          onLoad={() => pendingPosition && jumpTo(pendingPosition)}
+          onLoad={() => pendingPosition && jumpToPosition(pendingPosition)}
           {...rest}
         />
       </View>

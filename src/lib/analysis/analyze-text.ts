@@ -14,17 +14,17 @@ export function analyzeText(body: string): Analysis {
   const sentences: Sentence[] = [];
 
   const paragraphs = ranges.map((range, paragraphIndex): Paragraph => {
-    let paragraphWords = 0;
+    let paragraphWordCount = 0;
     for (const span of findSentences(body, range)) {
       const { start, end } = span;
       const words = scanWords(body, span, addWord);
       const text = body.slice(start, end);
       sentences.push({ index: sentences.length, paragraphIndex, start, end, text, words });
-      paragraphWords += words;
+      paragraphWordCount += words;
     }
     const { start, end, isVerse } = range;
     const text = body.slice(start, end);
-    return { index: paragraphIndex, start, end, isVerse, text, words: paragraphWords };
+    return { index: paragraphIndex, start, end, isVerse, text, words: paragraphWordCount };
   });
 
   return {

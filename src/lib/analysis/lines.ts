@@ -1,4 +1,10 @@
-import { LINE_BREAK_CHARACTERS, WHITESPACE } from '../text/character-classes';
+import {
+  ALPHANUMERIC,
+  hasClass,
+  LINE_BREAK_CHARACTERS,
+  TERMINATOR,
+  WHITESPACE,
+} from '../text/character-classes';
 import { skipBackward, skipForward } from '../text/scan';
 import type { Span } from '../text/span';
 
@@ -33,13 +39,19 @@ function scanLines(text: string, onLine: (start: number, end: number) => void): 
   onLine(start, text.length);
 }
 
-/** Returns every line of `range`, blank ones included, untrimmed and without its line break. */
-export function splitLines(text: string, range: Span = { start: 0, end: text.length }): Span[] {
+/** Returns every line of `text`, blank ones included, untrimmed and without its line break. */
+export function splitLines(text: string): Span[] {
   const lines: Span[] = [];
-  scanLines(text.slice(range.start, range.end), (start, end) => {
-    lines.push({ start: range.start + start, end: range.start + end });
-  });
+  scanLines(text, (start, end) => lines.push({ start, end }));
   return lines;
+}
+
+/** Returns whether a terminator lies after the last letter or digit of `line`. */
+export function endsWithTerminator(body: string, { start, end }: Span): boolean {
+  for (let index = end - 1; index >= start && !hasClass(body, index, ALPHANUMERIC); index--) {
+    if (hasClass(body, index, TERMINATOR)) return true;
+  }
+  return false;
 }
 
 export function findTrimmedLines(body: string): TrimmedLine[] {

@@ -9,12 +9,11 @@ export function getDispersionPositions(
   textLength: number,
   maxTickCount: number,
 ): number[] {
-  const bucketCount = Math.floor(maxTickCount);
   const positions: number[] = [];
   let previousBucket = -1;
   for (const { start } of spans) {
     const position = start / textLength;
-    const bucket = Math.floor(position * bucketCount);
+    const bucket = Math.floor(position * maxTickCount);
     if (bucket !== previousBucket) positions.push(position);
     previousBucket = bucket;
   }

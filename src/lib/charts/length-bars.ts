@@ -23,7 +23,7 @@ export function buildLengthBars(
   isFlagged: (length: number) => boolean,
   representative: 'longest' | 'shortest',
 ): LengthBar[] {
-  const barCount = Math.min(lengths.length, Math.floor(maxBarCount));
+  const barCount = Math.min(lengths.length, maxBarCount);
   const pickLength = representative === 'longest' ? Math.max : Math.min;
   const getBucketStart = (barIndex: number) => Math.floor((barIndex * lengths.length) / barCount);
   const barLengths = Array.from({ length: barCount }, (_, barIndex) =>

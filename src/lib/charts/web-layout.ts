@@ -23,7 +23,7 @@ interface WebNodeLayout {
 }
 
 /** The most that the ellipse is wider than it is high. */
-const MAX_ASPECT_RATIO = 1.25;
+const MAX_ASPECT_RATIO = 1.4;
 
 /**
  * Positions a node for each of `nodeRadii` on an ellipse, clockwise from the top. No line leaves the
@@ -33,7 +33,10 @@ const MAX_ASPECT_RATIO = 1.25;
 export function layOutWeb(nodeRadii: readonly number[], metrics: WebMetrics): WebNodeLayout[] {
   const { width, height, lineHeight, minLabelWidth, labelGap } = metrics;
   const step = (2 * Math.PI) / nodeRadii.length;
-  const radiusY = height / 2 - Math.max(...nodeRadii) - labelGap - lineHeight;
+  // The top node's label has one line. Labels beside the center line have two.
+  const freeHeight = height / 2 - Math.max(...nodeRadii) - labelGap;
+  const maxSideY = Math.cos(nodeRadii.length % 2 === 0 ? step : step / 2);
+  const radiusY = Math.min(freeHeight - lineHeight, (freeHeight - 2 * lineHeight) / maxSideY);
 
   // `unitX` and `unitEdge` are distances from the center line, as fractions of `radiusX`.
   const nodes = nodeRadii.map((nodeRadius, index) => {

@@ -1,4 +1,4 @@
-/** An editor's input, held outside React so that a keystroke renders only its own field. */
+/** An editor's input, held outside React so that a keystroke renders only its subscribers. */
 export interface FormState<Fields> {
   getFields: () => Fields;
   setFields: (changes: Partial<Fields>) => void;

@@ -1,4 +1,4 @@
-import { findTrimmedLines, type TrimmedLine } from '../analysis/lines';
+import { endsWithTerminator, findTrimmedLines, type TrimmedLine } from '../analysis/lines';
 import { areLinesCapitalized, type ParagraphRange, splitParagraphs } from '../analysis/paragraphs';
 import type { Span } from '../text/span';
 import { splitLine } from './split-line';
@@ -24,6 +24,7 @@ export interface Passage {
 }
 
 const TAB_COLUMNS = 4;
+const MAX_VERSE_LINE_LENGTH = 100;
 
 function countIndentColumns(body: string, line: TrimmedLine): number {
   let columnCount = 0;
@@ -31,6 +32,15 @@ function countIndentColumns(body: string, line: TrimmedLine): number {
     columnCount += body[index] === '\t' ? TAB_COLUMNS : 1;
   }
   return columnCount;
+}
+
+/** Tells a poem from prose with one paragraph a line, whose lines also begin with capitals. */
+function areLinesVerse(body: string, lines: readonly Span[]): boolean {
+  return (
+    lines.every(({ start, end }) => end - start <= MAX_VERSE_LINE_LENGTH) &&
+    lines.some((line) => !endsWithTerminator(body, line)) &&
+    areLinesCapitalized(body, lines)
+  );
 }
 
 /** Splits `body` into the rows of a virtualized list, without scanning its words. */
@@ -41,7 +51,7 @@ export function buildPassage(body: string): Passage {
     (min, line) => Math.min(min, countIndentColumns(body, line)),
     Infinity,
   );
-  const isPoem = hasLineParagraphs && areLinesCapitalized(body, lines);
+  const isPoem = hasLineParagraphs && areLinesVerse(body, lines);
 
   const rows: PassageRow[] = [];
   let paragraphIndex = 0;

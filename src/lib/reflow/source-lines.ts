@@ -1,11 +1,5 @@
-import { findTrimmedLines } from '../analysis/lines';
-import {
-  ALPHANUMERIC,
-  hasClass,
-  LOWERCASE,
-  TERMINATOR,
-  WHITESPACE,
-} from '../text/character-classes';
+import { endsWithTerminator, findTrimmedLines } from '../analysis/lines';
+import { ALPHANUMERIC, hasClass, LOWERCASE, WHITESPACE } from '../text/character-classes';
 import { findClass } from '../text/scan';
 import type { Span } from '../text/span';
 
@@ -25,14 +19,6 @@ export interface SourceLine extends Span {
 const MIN_FULL_RATIO = 0.88;
 /** A line this much longer than the width is a paragraph that was never wrapped. */
 const MAX_FULL_RATIO = 1.5;
-
-/** Returns whether a terminator lies after the last letter or digit of `line`. */
-function endsWithTerminator(body: string, { start, end }: Span): boolean {
-  for (let index = end - 1; index >= start && !hasClass(body, index, ALPHANUMERIC); index--) {
-    if (hasClass(body, index, TERMINATOR)) return true;
-  }
-  return false;
-}
 
 function getFirstWordLength(body: string, { start, end }: Span): number {
   const spaceIndex = findClass(body, start, end, WHITESPACE);

@@ -18,7 +18,7 @@ interface StoreDependencies {
   readonly notifyListeners: () => void;
 }
 
-/** What the operations share. Each changes it only after its commit, and then notifies. */
+/** What the operations share. Drafts and scroll positions change at once; the rest after a commit. */
 export interface StoreContext extends StoreDependencies {
   status: StoreStatus;
   appState: AppState;

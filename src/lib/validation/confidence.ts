@@ -6,7 +6,7 @@ type ParsedConfidence =
   | { readonly isAccepted: false };
 
 /** A sign or a decimal fraction, which changes the meaning of the next digit. */
-const UNFINISHED_NUMBER = /^(?:[+-]|\d+[.,]\d*)$/;
+const UNFINISHED_NUMBER = /^(?:[+-]|[+-]?\d*[.,][\d.,]*)$/;
 
 export function clampConfidence(value: number): number {
   return clampValue(value, CONFIDENCE.min, CONFIDENCE.max);

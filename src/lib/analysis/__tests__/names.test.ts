@@ -15,7 +15,7 @@ describe('names', () => {
       [['Mrs. Gardiner', 1]],
     ],
     [
-      'does not take the end of another abbreviation for a title',
+      'does not treat the end of another abbreviation as a title',
       'It was 4 P.M. Then it rained.',
       [],
     ],
@@ -136,7 +136,7 @@ describe('names', () => {
     ],
     ['counts an uppercase possessive as a mention', 'We saw Anna and ANNA’S hat.', [['Anna', 2]]],
     [
-      'does not take a word for a title without whitespace after its period',
+      'does not treat a word as a title without whitespace after its period',
       'Il voit M.Bovary.',
       [['Bovary', 1]],
     ],

@@ -23,11 +23,11 @@ describe('sentences', () => {
       [7],
     ],
     [
-      'does not take the end of another abbreviation for a title',
+      'does not treat the end of another abbreviation as a title',
       'It was 4 P.M. Then it rained.',
       [5, 3],
     ],
-    ['does not take an opening guillemet for a closer', 'Er ging. »Komm her!«', [2, 2]],
+    ['does not treat an opening guillemet as a closer', 'Er ging. »Komm her!«', [2, 2]],
     ['ends a sentence at an initial', 'So did I. We chose plan B. It failed.', [3, 4, 2]],
     ['keeps emphasis marks with the sentence', '_Go._ *Now!* Please', [1, 1, 1]],
     [

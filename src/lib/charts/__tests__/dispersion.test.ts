@@ -18,6 +18,6 @@ describe('getDispersionPositions', () => {
   it('returns at most maxTickCount positions', () => {
     const spans = createSpans(Array.from({ length: 1_000 }, (_, index) => index));
 
-    expect(getDispersionPositions(spans, 1_000, 80.5)).toHaveLength(80);
+    expect(getDispersionPositions(spans, 1_000, 80)).toHaveLength(80);
   });
 });

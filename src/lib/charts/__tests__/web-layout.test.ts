@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import { layOutWeb, type WebLabel } from '../web-layout';
 
-const METRICS = { height: 280, lineHeight: 15, minLabelWidth: 74, labelGap: 5 };
+const METRICS = { lineHeight: 15, minLabelWidth: 74, labelGap: 5 };
 /** Absorbs floating-point error between shapes that touch. */
 const TOLERANCE = 0.001;
 const CASES = [3, 4, 5, 6, 7, 8].flatMap((nodeCount) =>
@@ -29,7 +29,8 @@ describe.each(CASES)(
   ({ nodeCount, width, radius }) => {
     // The first node is the most mentioned name, which always has the largest radius.
     const radii = Array.from({ length: nodeCount }, (_, index) => (index === 0 ? 13 : radius));
-    const nodes = layOutWeb(radii, { ...METRICS, width });
+    const height = nodeCount < 7 ? 236 : 280;
+    const nodes = layOutWeb(radii, { ...METRICS, width, height });
     const boxes = nodes.map(({ label }) => label.box);
 
     function findOverlappingLabels(shapes: Box[]): Box[] {
@@ -41,12 +42,8 @@ describe.each(CASES)(
     it('keeps the labels inside the chart', () => {
       const clippedBoxes = boxes.filter(
         (box) =>
-          Math.min(
-            box.left,
-            box.top,
-            width - box.left - box.width,
-            METRICS.height - box.top - box.height,
-          ) < -TOLERANCE,
+          Math.min(box.left, box.top, width - box.left - box.width, height - box.top - box.height) <
+          -TOLERANCE,
       );
 
       expect(clippedBoxes).toEqual([]);

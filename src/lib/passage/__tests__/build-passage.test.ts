@@ -43,6 +43,16 @@ describe('buildPassage', () => {
     expect(buildPassage('Tide in,\nTide out.').rows).toMatchObject([row, row]);
   });
 
+  it.each([
+    ['whose lines all end a sentence', 'She knocked.\n“Is anyone home?”\nNobody answered.'],
+    [
+      'with a line too long for verse',
+      `Chapter One\nShe ${'knocked and '.repeat(10)}left.\nNobody came.`,
+    ],
+  ])('does not treat prose without blank lines %s as verse', (_name, body) => {
+    expect(getRowValues(body, 'isVerse')).toEqual([false, false, false]);
+  });
+
   it('does not treat wrapped prose as verse', () => {
     expect(getRowValues('The tide\ncame in.', 'isVerse')).toEqual([false, false]);
   });

@@ -74,7 +74,7 @@ describe('open', () => {
     expect(getIds(store.getTexts()).sort()).toEqual(['text-1', 'text-2', 'text-3']);
   });
 
-  it('does not take an empty library without appState for a first launch', async () => {
+  it('does not treat an empty library without appState as a first launch', async () => {
     const entries = { texts: '{"generation":3,"texts":[]}' };
     const storage = createMemoryStorage(entries);
 

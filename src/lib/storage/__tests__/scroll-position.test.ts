@@ -49,7 +49,7 @@ describe('the scroll position', () => {
     expect(listener).not.toHaveBeenCalled();
   });
 
-  it('wins over the stored position that is being read', async () => {
+  it('takes precedence over the stored position that is being read', async () => {
     const { storage, store } = await openSampleLibrary();
     await scrollTo(store, 'text-1', 5);
     const relaunchedStore: Store = await openStore({

@@ -91,6 +91,8 @@ describe('restoreRefusedInput', () => {
   it.each([
     ['a decimal point', '75', '7', '7.', '7.5'],
     ['a decimal comma and its digit', '72', '7', '7,5', '7,52'],
+    ['a leading decimal point', '508', '50', '.', '.8'],
+    ['two decimal points', '75', '7', '7..', '7..5'],
     ['a sign typed over the value', '505', '50', '-', '-5'],
     ['a sign in the empty field', '5', '', '-', '-5'],
   ])('restores %s', (_name, input, value, refusedInput, expected) => {
