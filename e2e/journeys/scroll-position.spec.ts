@@ -2,12 +2,17 @@ import { expect, type Locator, type Page } from '@playwright/test';
 
 import {
   getButton,
+  getField,
   getHeading,
   getProgressLine,
   getText,
+  getWord,
   tapButtons,
   tapTabs,
+  tapWords,
 } from '../support/controls';
+import { findInPassage } from '../support/flows';
+import { waitForStableLayout } from '../support/layout';
 import { launchWithTexts, relaunchApp, waitForStoredValue } from '../support/library';
 import { loadChapters } from '../support/novel';
 import { expectAnchorRestored, getPassageRows, scrollToAnchor } from '../support/scrolling';
@@ -78,4 +83,33 @@ test('the evidence picker reopens where it was left', async ({ page }) => {
   await tapButtons(page, 'Cancel', 'Add evidence');
 
   await expectAnchorRestored(getPassageRows(page), anchor);
+});
+
+test('a covered passage keeps its position through a change of the type size', async ({ page }) => {
+  const reading = { id: 'savage', title: 'Savage', quotes: ['a Hyperborean winter scene'] };
+  await launchWithTexts(page, [{ ...NOVEL, readings: [reading] }], '/texts/novel');
+  await findInPassage(page, 'Hyperborean');
+  await tapButtons(page, 'Done');
+  await tapWords(page, 'Hyperborean');
+  await tapButtons(page, /^Savage/, /Show in passage$/, 'Type size');
+  await tapButtons(page, 'Larger type', 'Larger type', 'Larger type', 'Done');
+
+  await tapButtons(page, 'Back', 'Back');
+
+  await waitForStableLayout(page);
+  await expect(getWord(page, 'Hyperborean')).toBeInViewport();
+});
+
+test('Go there scrolls the Text Editor to the reading position', async ({ page }) => {
+  await launchWithTexts(page, [NOVEL], '/texts/novel');
+  await scrollToAnchor(getPassageRows(page), SCROLL_DISTANCE);
+  await tapButtons(page, 'Edit');
+
+  await tapButtons(page, 'Go there');
+
+  const field = getField(page, 'Passage text');
+  await expect(field).toBeFocused();
+  await expect
+    .poll(() => field.evaluate(({ scrollTop }) => scrollTop))
+    .toBeGreaterThan(SCROLL_DISTANCE / 3);
 });

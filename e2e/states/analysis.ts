@@ -28,6 +28,11 @@ export const ANALYSIS_STATES: ScreenState[] = [
     getMarker: (page) => getText(page, /sentences of more than 25 words$/),
   },
   {
+    name: 'insights-tensions-verse',
+    route: '/texts/orchard/tensions',
+    getMarker: (page) => getText(page, /of more than 25 words$/),
+  },
+  {
     name: 'insights-echoes',
     route: '/texts/ferry/echoes',
     getMarker: (page) => getButton(page, 'basket ×5'),

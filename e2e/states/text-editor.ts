@@ -10,6 +10,8 @@ import {
   getText,
   tapButtons,
 } from '../support/controls';
+import { findInPassage } from '../support/flows';
+import { waitForStableLayout } from '../support/layout';
 import type { ScreenState } from './screen-state';
 
 const OPENING = PROSE_BODY.split('\n\n')[0]!;
@@ -55,6 +57,16 @@ export const TEXT_EDITOR_STATES: ScreenState[] = [
     route: '/texts/longest/edit',
     performSteps: (page) => getField(page, 'Passage text').press('a'),
     getMarker: (page) => getAlert(page, 'Text limit reached (200,000 characters)'),
+  },
+  {
+    name: 'text-editor-reading-position',
+    route: '/texts/ferry',
+    async performSteps(page) {
+      await findInPassage(page, 'heron');
+      await waitForStableLayout(page);
+      await tapButtons(page, 'Done', 'Edit');
+    },
+    getMarker: (page) => getButton(page, 'Go there'),
   },
   {
     name: 'text-editor-wrapped-lines',

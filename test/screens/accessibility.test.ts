@@ -148,6 +148,8 @@ describe('Announcements', () => {
 
     await addQuote('No such line');
 
-    expect(announce).toHaveBeenCalledWith("This line isn't in the passage");
+    expect(announce).toHaveBeenCalledWith(
+      "This line isn't in the passage. Capitals and punctuation must match.",
+    );
   });
 });

@@ -58,6 +58,19 @@ describe('Insight lists', () => {
     ]);
   });
 
+  it('sets each line of a sentence in verse apart', async () => {
+    await openInsights(
+      `So on. ${'Far '.repeat(13)}off\n${'Near '.repeat(13)}by. So on.\n\nThe end.`,
+    );
+
+    await pressButton(/^Tensions/);
+
+    expect(getTexts(/^(Far|Near|So) /)).toEqual([
+      `${'Far '.repeat(13)}off`,
+      `${'Near '.repeat(13)}by.`,
+    ]);
+  });
+
   it('says "None found in this text" on each card with a count of 0', async () => {
     await openInsights(createSentence(20));
 

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import {
   fillFields,
@@ -9,7 +9,7 @@ import {
   scrollToRow,
 } from '../support/actions';
 import { getViewportTop, isInViewport } from '../support/list-layout';
-import { getHighlightedText, getPassageRow } from '../support/queries';
+import { getField, getHighlightedText, getPassageRow, queryButton } from '../support/queries';
 import { createStorage, relaunchApp, renderApp, renderLibrary } from '../support/render-app';
 import {
   createHarbourLibrary,
@@ -107,6 +107,48 @@ describe('After an edit of the body', () => {
     await pressButtons('Back', 'Back');
 
     expect(getHighlightedText('active')).toBe('');
+  });
+});
+
+describe('Go there in the Text Editor', () => {
+  const body = createNumberedBody(200);
+
+  async function editAtRow(rowIndex: number) {
+    await renderLibrary(createLibrary(body), '/texts/harbour');
+    await scrollToRow(getPassageRow('Entry 1 '), rowIndex);
+    await pressButton('Edit');
+  }
+
+  it('puts the caret at the reading position', async () => {
+    await editAtRow(120);
+
+    await pressButton('Go there');
+
+    const offset = body.indexOf('Entry 121 ');
+    expect(getField('Passage text')).toHaveProp('selection', { start: offset, end: offset });
+  });
+
+  it('releases the caret once it moves', async () => {
+    await editAtRow(120);
+    await pressButton('Go there');
+
+    fireEvent(getField('Passage text'), 'selectionChange');
+
+    expect(getField('Passage text').props.selection).toBeUndefined();
+  });
+
+  it('is absent near the start of the text', async () => {
+    await editAtRow(5);
+
+    expect(queryButton('Go there')).toBeNull();
+  });
+
+  it('is absent once the body has changed', async () => {
+    await editAtRow(120);
+
+    await fillFields({ 'Passage text': `A preface. ${body}` });
+
+    expect(queryButton('Go there')).toBeNull();
   });
 });
 

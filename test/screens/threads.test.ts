@@ -41,6 +41,14 @@ describe('Character Web', () => {
     ).toBeOnTheScreen();
   });
 
+  it('shows the speech after a name that is a whole sentence', async () => {
+    await openThreads('Jack. I am Ernest. Truly.\n\nJack.\n\nThey left Jack alone. It rained.');
+
+    await pressButton('Jack ×3');
+
+    expect(getTexts(/\.$/)).toEqual(['Jack. I am Ernest.', 'Jack.', 'They left Jack alone.']);
+  });
+
   it('opens a name from its node, which states the shared paragraphs', async () => {
     await openThreads(NAMES_BODY);
 

@@ -17,6 +17,7 @@ interface FormFieldProps extends Omit<InputProps, 'maxLength' | 'onFocus' | 'onB
   onChangeText: (value: string) => void;
   limit?: LengthLimit;
   error?: string | null;
+  errorDetail?: string;
   isFramed?: boolean;
   /** Makes the input take all the height that its parent offers. */
   isFlexible?: boolean;
@@ -30,6 +31,7 @@ export function FormField({
   onChangeText,
   limit,
   error,
+  errorDetail,
   isFramed = false,
   isFlexible = false,
   frameStyle,
@@ -73,7 +75,7 @@ export function FormField({
       </View>
       <ErrorMessage
         message={message}
-        detail={limitDetail}
+        detail={limitMessage ? limitDetail : errorDetail}
         style={[styles.error, (isFramed || isFlexible) && styles.spacedError]}
       />
       <FieldAccessory nativeId={generatedId} isFocused={focusedFieldId === fieldId} />

@@ -84,6 +84,6 @@ const styles = StyleSheet.create({
   filter: { alignSelf: 'flex-start', marginBottom: space.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm, minHeight: size.button },
   stackedRow: { gap: space.xs, paddingTop: space.sm, paddingBottom: space.lg },
-  word: { flex: 1 },
+  word: { flex: 1, minWidth: 0, paddingVertical: space.sm },
   plot: { width: relativeWidth.echoPlot },
 });

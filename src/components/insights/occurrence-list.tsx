@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { space } from '@/constants/theme';
-import { getEchoSpans, groupBySentence } from '@/lib/analysis/occurrences';
+import { getContextSpan, getEchoSpans, groupBySentence } from '@/lib/analysis/occurrences';
 import type { Analysis } from '@/lib/analysis/types';
 import { formatCount, formatNumber } from '@/lib/format/format-count';
 import { formatLocation } from '@/lib/format/format-location';
@@ -68,7 +68,12 @@ export function OccurrenceList({ text, passage, analysis, kind, index }: Occurre
       items={groupBySentence(analysis, spans)}
       gap={space.md}
       renderItem={(item) => (
-        <SpanCard text={text} passage={passage} span={item.sentence} highlights={item.spans} />
+        <SpanCard
+          text={text}
+          passage={passage}
+          span={getContextSpan(analysis, item)}
+          highlights={item.spans}
+        />
       )}
     />
   );

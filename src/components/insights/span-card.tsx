@@ -4,9 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { space, type ColorName } from '@/constants/theme';
 import { formatLocation } from '@/lib/format/format-location';
 import { formatQuote } from '@/lib/format/format-quote';
+import type { Passage } from '@/lib/passage/build-passage';
 import { locateSpan } from '@/lib/passage/locate-span';
 import { splitLine } from '@/lib/passage/split-line';
-import type { Span } from '@/lib/text/span';
+import { sliceSpans, type Span } from '@/lib/text/span';
 
 import { SpanActions } from '../evidence/span-actions';
 import type { LoadedText } from '../navigation/text-loader';
@@ -23,13 +24,24 @@ interface SpanCardProps extends LoadedText {
 }
 
 /** Blocks shown at a time. One very tall Text can render blank on iOS. */
-const BLOCK_BATCH_SIZE = 5;
+const BLOCK_BATCH_SIZE = { prose: 5, verse: 20 };
+
+/** Verse has a block for each line, so that a line which wraps still reads as one. */
+function splitIntoBlocks({ body, rows }: Passage, span: Span, isVerse: boolean): Span[] {
+  return isVerse
+    ? sliceSpans(rows, span).map(({ start, end }) => ({
+        start: Math.max(start, span.start),
+        end: Math.min(end, span.end),
+      }))
+    : splitLine(body, span);
+}
 
 /** A piece of the passage with its location, and the actions that lead back to it. */
 export function SpanCard({ text, passage, span, highlights = [], detail }: SpanCardProps) {
-  const [blockCount, setBlockCount] = useRecyclingState(BLOCK_BATCH_SIZE, [span.start]);
-  const blocks = splitLine(passage.body, span);
   const { isVerse } = locateSpan(passage, span);
+  const blocks = splitIntoBlocks(passage, span, isVerse);
+  const batchSize = BLOCK_BATCH_SIZE[isVerse ? 'verse' : 'prose'];
+  const [blockCount, setBlockCount] = useRecyclingState(batchSize, [span.start]);
 
   return (
     <View style={surfaces.card}>
@@ -51,14 +63,15 @@ export function SpanCard({ text, passage, span, highlights = [], detail }: SpanC
           text={passage.body}
           range={block}
           spans={highlights}
-          formatPiece={(piece) => formatQuote(piece, isVerse)}
+          formatPiece={(piece) => formatQuote(piece, false)}
+          style={isVerse && index > 0 && styles.verseLine}
         />
       ))}
       {blocks.length > blockCount && (
         <InlineAction
           icon="chevron-down"
           label="Show more"
-          onPress={() => setBlockCount(blockCount + BLOCK_BATCH_SIZE)}
+          onPress={() => setBlockCount(blockCount + batchSize)}
         />
       )}
       <SpanActions text={text} passage={passage} span={span} />
@@ -74,5 +87,6 @@ const styles = StyleSheet.create({
     columnGap: space.md,
     marginBottom: space.sm,
   },
+  verseLine: { marginTop: space.sm },
   location: { flexShrink: 1 },
 });

@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { MAX_LENGTH } from '@/constants/limits';
 import { size, space } from '@/constants/theme';
 import { useFormValue } from '@/hooks/use-form-value';
-import type { ReadingForm } from '@/lib/form/reading-form';
+import type { QuoteRefusal, ReadingForm } from '@/lib/form/reading-form';
 
 import { FormField } from '../form/form-field';
 import { FooterSpacer } from '../form/keyboard-toolbar';
@@ -11,7 +11,7 @@ import { Button } from '../ui/button';
 
 interface EvidenceInputsProps {
   form: ReadingForm;
-  quoteError: string | null;
+  quoteRefusal: QuoteRefusal | null;
   onQuoteChange: () => void;
   onAddQuote: () => void;
   onOpenPicker: () => void;
@@ -20,7 +20,7 @@ interface EvidenceInputsProps {
 /** The two ways to add a line: the picker, and a pasted quote. */
 export function EvidenceInputs({
   form,
-  quoteError,
+  quoteRefusal,
   onQuoteChange,
   onAddQuote,
   onOpenPicker,
@@ -48,7 +48,8 @@ export function EvidenceInputs({
         submitBehavior="blurAndSubmit"
         limit={{ name: 'Quote', maxLength: MAX_LENGTH.quote, isTrimmed: true }}
         value={pendingQuote}
-        error={quoteError}
+        error={quoteRefusal?.error}
+        errorDetail={quoteRefusal?.hint}
         onChangeText={handleChangeText}
         onSubmitEditing={onAddQuote}
         frameStyle={styles.quoteFrame}

@@ -6,7 +6,11 @@ import { useEditorSession } from '@/hooks/use-editor-session';
 import { useInitialDraft } from '@/hooks/use-initial-draft';
 import { recheckEvidence } from '@/lib/evidence/recheck-evidence';
 import { createFormState } from '@/lib/form/form-state';
-import { areReadingFieldsEqual, resolvePendingQuote } from '@/lib/form/reading-form';
+import {
+  areReadingFieldsEqual,
+  resolvePendingQuote,
+  type QuoteRefusal,
+} from '@/lib/form/reading-form';
 import type { ReadingDraftFields } from '@/lib/records';
 import type { Span } from '@/lib/text/span';
 import { validateReadingFields } from '@/lib/validation/reading-fields';
@@ -50,7 +54,7 @@ export function ReadingEditor({
     ),
   );
   const [hasSubmitted, setHasSubmitted] = useState(false);
-  const [quoteError, setQuoteError] = useState<string | null>(null);
+  const [quoteRefusal, setQuoteRefusal] = useState<QuoteRefusal | null>(null);
   const session = useEditorSession({
     form,
     isChanged: (fields) => !areReadingFieldsEqual(fields, baseFields),
@@ -74,7 +78,7 @@ export function ReadingEditor({
     }
     const result = resolvePendingQuote(randomUUID(), passage.body, fields);
     if ('error' in result) {
-      setQuoteError(result.error);
+      setQuoteRefusal(result);
       listRef.current?.scrollToEnd();
       return false;
     }
@@ -118,13 +122,13 @@ export function ReadingEditor({
         passage={passage}
         header={<ReadingFieldInputs form={form} hasSubmitted={hasSubmitted} />}
         onShowSpan={openPicker}
-        hasFooterError={quoteError !== null}
+        hasFooterError={quoteRefusal !== null}
         footer={
           <EvidenceInputs
             form={form}
             onOpenPicker={() => openPicker()}
-            quoteError={quoteError}
-            onQuoteChange={() => setQuoteError(null)}
+            quoteRefusal={quoteRefusal}
+            onQuoteChange={() => setQuoteRefusal(null)}
             onAddQuote={addPendingQuote}
           />
         }

@@ -1,4 +1,5 @@
-import { StyleSheet } from 'react-native';
+import { useEffect, useRef } from 'react';
+import { StyleSheet, type TextInput } from 'react-native';
 
 import { MAX_LENGTH } from '@/constants/limits';
 import { color, size, space } from '@/constants/theme';
@@ -11,14 +12,30 @@ import { GradientFill } from '../ui/gradient-fill';
 
 export const BODY_FIELD_ID = 'passage-text';
 
-export function BodyField({ form, hasSubmitted }: { form: TextForm; hasSubmitted: boolean }) {
+interface BodyFieldProps {
+  form: TextForm;
+  hasSubmitted: boolean;
+  /** Takes focus with the caret at this offset, until `onCaretMove` resets it to null. */
+  caretOffset: number | null;
+  onCaretMove: () => void;
+}
+
+export function BodyField({ form, hasSubmitted, caretOffset, onCaretMove }: BodyFieldProps) {
+  const inputRef = useRef<TextInput>(null);
   const body = useFormValue(form, (fields) => fields.body);
   const error = useFormValue(form, (fields) =>
     hasSubmitted ? validateTextFields(fields).body : null,
   );
 
+  useEffect(() => {
+    if (caretOffset !== null) {
+      inputRef.current?.focus();
+    }
+  }, [caretOffset]);
+
   return (
     <FormField
+      ref={inputRef}
       id={BODY_FIELD_ID}
       multiline
       // A blank body shrinks, which brings its error up under the placeholder.
@@ -31,6 +48,8 @@ export function BodyField({ form, hasSubmitted }: { form: TextForm; hasSubmitted
       limit={{ name: 'Text', maxLength: MAX_LENGTH.body }}
       value={body}
       error={error}
+      selection={caretOffset === null ? undefined : { start: caretOffset, end: caretOffset }}
+      onSelectionChange={onCaretMove}
       onChangeText={(value) => form.setFields({ body: value })}
       style={[styles.input, Boolean(error) && styles.blankInput]}
     >

@@ -15,6 +15,7 @@ import { returnToText } from '../navigation/routes';
 import { BodyField } from './body-field';
 import { HeadingFields } from './heading-fields';
 import { JoinLinesOffer } from './join-lines-offer';
+import { ReadingPositionOffer } from './reading-position-offer';
 import { WordCounter } from './word-counter';
 
 interface TextEditorProps {
@@ -29,6 +30,7 @@ export function TextEditor({ textId, savedFields }: TextEditorProps) {
   const draft = useInitialDraft('text', textId);
   const [form] = useState(() => createTextForm(draft?.fields ?? baseFields));
   const [hasSubmitted, setHasSubmitted] = useState(false);
+  const [caretOffset, setCaretOffset] = useState<number | null>(null);
   const isTitleMissing = useFormValue(form, ({ title }) => title.trim() === '');
   const session = useEditorSession({
     form,
@@ -59,7 +61,18 @@ export function TextEditor({ textId, savedFields }: TextEditorProps) {
       <View style={styles.fields}>
         <HeadingFields form={form} />
         <JoinLinesOffer form={form} />
-        <BodyField form={form} hasSubmitted={hasSubmitted} />
+        <ReadingPositionOffer
+          textId={textId}
+          form={form}
+          savedBody={baseFields.body}
+          onAccept={setCaretOffset}
+        />
+        <BodyField
+          form={form}
+          hasSubmitted={hasSubmitted}
+          caretOffset={caretOffset}
+          onCaretMove={() => setCaretOffset(null)}
+        />
       </View>
     </EditorScreen>
   );

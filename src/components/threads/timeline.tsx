@@ -5,7 +5,7 @@ import { color, corners, maxFontScale, size, space } from '@/constants/theme';
 import type { Paragraph } from '@/lib/analysis/types';
 import { formatCount } from '@/lib/format/format-count';
 import { formatParagraphNumber } from '@/lib/format/format-location';
-import { createExcerpt } from '@/lib/text/excerpt';
+import { formatPreview } from '@/lib/format/format-quote';
 
 import type { AnalyzedText } from '../insights/analysis-loader';
 import { SpanCard } from '../insights/span-card';
@@ -58,9 +58,9 @@ interface TimelineNodeProps extends LoadedText {
 
 function TimelineNode({ text, passage, paragraph, isOpen, onToggle }: TimelineNodeProps) {
   const { index, words } = paragraph;
-  const preview = createExcerpt(paragraph.text, PREVIEW_LENGTH);
+  const preview = formatPreview(paragraph.text, passage.paragraphs[index]!.isVerse, PREVIEW_LENGTH);
   // The cut may fall inside a word, which is dimmed so that the preview trails off.
-  const isCut = preview.length < paragraph.text.length && preview.endsWith('…');
+  const isCut = paragraph.text.length > PREVIEW_LENGTH && preview.endsWith('…');
   const cutWordStart = isCut ? preview.lastIndexOf(' ') + 1 : preview.length;
   const isLast = index === passage.paragraphs.length - 1;
 

@@ -3,23 +3,14 @@ import type { EvidenceInput } from '../records';
 import { findSpanIndex, type Span } from '../text/span';
 import { createQuoteAnchor } from './quote-anchor';
 
-/** Returns the fields of an evidence line that is found at `span`. */
-export function createFoundFields(
-  body: string,
-  { start, end }: Span,
-  paragraphIndex: number,
-): Omit<EvidenceInput, 'id'> {
+export function createEvidence(id: string, body: string, { start, end }: Span): EvidenceInput {
   return {
+    id,
     quote: body.slice(start, end),
     anchor: createQuoteAnchor(body, start, end),
-    paragraphIndex,
+    paragraphIndex: findSpanIndex(splitParagraphs(body).paragraphs, start),
     found: true,
   };
-}
-
-export function createEvidence(id: string, body: string, span: Span): EvidenceInput {
-  const paragraphIndex = findSpanIndex(splitParagraphs(body).paragraphs, span.start);
-  return { id, ...createFoundFields(body, span, paragraphIndex) };
 }
 
 /** For a flagged line, this is the span that it had when it was last found. */

@@ -17,6 +17,17 @@ export function hasSameContext(body: string, span: Span, anchor: QuoteAnchor): b
   return prefix === anchor.prefix && suffix === anchor.suffix;
 }
 
+/**
+ * Returns the anchor of a quote that was found again at `span`. If most of the context is gone,
+ * `span` may be another occurrence. The old context then stays, so that an undo brings the quote back.
+ */
+export function updateQuoteAnchor(body: string, span: Span, anchor: QuoteAnchor): QuoteAnchor {
+  const contextLength = anchor.prefix.length + anchor.suffix.length;
+  return 2 * scoreContext(body, span, anchor) >= contextLength
+    ? createQuoteAnchor(body, span.start, span.end)
+    : { ...anchor, start: span.start };
+}
+
 /** Counts the code units that equal the context of `anchor`, outward from each end of `span`. */
 export function scoreContext(body: string, { start, end }: Span, anchor: QuoteAnchor): number {
   const { prefix, suffix } = anchor;

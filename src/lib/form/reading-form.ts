@@ -9,6 +9,14 @@ import type { FormState } from './form-state';
 
 export type ReadingForm = FormState<ReadingDraftFields>;
 
+export interface QuoteRefusal {
+  error: string;
+  hint?: string;
+}
+
+/** How a quotation marks the end of a line of verse, or of a stanza. */
+const VERSE_SLASHES = /\s\/{1,2}\s/g;
+
 export const BLANK_READING_FIELDS: ReadingDraftFields = {
   title: '',
   hypothesis: '',
@@ -41,10 +49,14 @@ export function resolvePendingQuote(
   id: string,
   body: string,
   { pendingQuote, evidence }: ReadingDraftFields,
-): { line: EvidenceInput } | { error: string } {
-  const span = findQuote(body, pendingQuote);
+): { line: EvidenceInput } | QuoteRefusal {
+  const span =
+    findQuote(body, pendingQuote) ?? findQuote(body, pendingQuote.replace(VERSE_SLASHES, ' '));
   if (!span) {
-    return { error: "This line isn't in the passage" };
+    return {
+      error: "This line isn't in the passage",
+      hint: 'Capitals and punctuation must match.',
+    };
   }
   if (span.end - span.start > MAX_LENGTH.quote) {
     return { error: formatLimitMessage('Quote', MAX_LENGTH.quote) };

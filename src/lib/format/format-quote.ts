@@ -3,7 +3,7 @@ import { getEvidenceSpan } from '../evidence/evidence-line';
 import type { Passage } from '../passage/build-passage';
 import { locateSpan } from '../passage/locate-span';
 import type { EvidenceInput } from '../records';
-import { WHITESPACE_RUNS } from '../text/excerpt';
+import { createExcerpt, WHITESPACE_RUNS } from '../text/excerpt';
 import { formatLocation, formatParagraphNumber } from './format-location';
 
 /** Returns `text` with one space for each line break. */
@@ -13,10 +13,19 @@ export function replaceLineBreaks(text: string): string {
     .join(' ');
 }
 
-/** Sets a piece of a body for display: verse keeps its line breaks, and wrapped prose loses them. */
+/** Sets a piece of a body as running text, with a slash for each line break of verse. */
 export function formatQuote(quote: string, isVerse: boolean): string {
   return quote.replace(WHITESPACE_RUNS, (run) =>
-    isVerse && splitLines(run).length > 1 ? '\n' : ' ',
+    isVerse && splitLines(run).length > 1 ? ' / ' : ' ',
+  );
+}
+
+/** Like `createExcerpt` for a trimmed `text`. The slashes of verse do not count toward `maxLength`. */
+export function formatPreview(text: string, isVerse: boolean, maxLength: number): string {
+  // Each space of the excerpt stands for the next run of whitespace in `text`.
+  const runs = text.matchAll(WHITESPACE_RUNS);
+  return createExcerpt(text, maxLength).replace(/ /g, () =>
+    formatQuote(runs.next().value?.[0] ?? ' ', isVerse),
   );
 }
 

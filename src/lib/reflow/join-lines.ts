@@ -1,3 +1,4 @@
+import { findTrimmedLines } from '../analysis/lines';
 import { normalizeWord, trimApostrophes } from '../analysis/normal-form';
 import { findWords } from '../analysis/words';
 import { hasClass, HYPHEN } from '../text/character-classes';
@@ -44,6 +45,20 @@ function formatJoinedLine(body: string, line: Span, next: Span, hasWord: WordLoo
   const brokenWord = findBrokenWord(body, line, next);
   if (brokenWord !== null) return hasWord(brokenWord) ? text.slice(0, -1) : text;
   return CLOSED_DASH.test(text.slice(-3)) ? text : `${text} `;
+}
+
+/** Returns a function that gives a wrapped quote the form that `joinLines` gave it in `body`. */
+export function createQuoteJoiner(body: string): (quote: string) => string {
+  const hasWord = createWordLookup(body);
+  return (quote) =>
+    findTrimmedLines(quote)
+      .map((line, index, lines) => {
+        const next = lines[index + 1];
+        return next
+          ? formatJoinedLine(quote, line, next, hasWord)
+          : quote.slice(line.start, line.end);
+      })
+      .join('');
 }
 
 /**

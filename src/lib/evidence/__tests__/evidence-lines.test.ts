@@ -58,6 +58,34 @@ describe('recheckEvidence', () => {
     expect(recheckEvidence(BODY, recheckEvidence(OPENING, [LINE]))).toEqual([LINE]);
   });
 
+  it('returns to the chosen occurrence when an edit that removed it is undone', () => {
+    const ending = '\n\nYears later, on another quay, Ida did not wave. She had no need to.';
+    const line = createEvidence('line-1', BODY + ending, SPAN);
+    const movedLines = recheckEvidence(BODY.replace('not wave', 'not call') + ending, [line]);
+    expect(movedLines[0]?.paragraphIndex).toBe(2);
+
+    expect(recheckEvidence(BODY + ending, movedLines)).toEqual([line]);
+  });
+
+  it('takes the new context when half of the old one survives', () => {
+    const [line] = recheckEvidence(`${OPENING}${QUOTE}\nNor did he.`, [LINE]);
+
+    expect(line?.anchor.suffix).toBe('\nNor did he.');
+  });
+
+  it.each([
+    ['a word that lost its hyphen', 'Ida con-\nsidered it.', 'Ida considered it.'],
+    ['a word that kept its hyphen', 'A well-\r\nknown quay.', 'A well-known quay.'],
+    ['a dash', 'She left—\nat last.', 'She left—at last.'],
+  ])('follows Join lines across %s', (_name, wrappedQuote, joinedQuote) => {
+    const span = { start: OPENING.length, end: OPENING.length + wrappedQuote.length };
+    const line = createEvidence('line-1', OPENING + wrappedQuote, span);
+
+    expect(recheckEvidence(OPENING + joinedQuote, [line])).toMatchObject([
+      { quote: joinedQuote, found: true },
+    ]);
+  });
+
   it('keeps the other fields of a line', () => {
     expect(recheckEvidence(BODY, [{ ...LINE, order: 3 }])[0]?.order).toBe(3);
   });

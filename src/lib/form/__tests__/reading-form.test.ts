@@ -41,7 +41,25 @@ describe('resolvePendingQuote', () => {
   });
 
   it('refuses a quote that is absent', () => {
-    expect(resolveQuote('a bright day')).toEqual({ error: "This line isn't in the passage" });
+    expect(resolveQuote('a bright day')).toEqual({
+      error: "This line isn't in the passage",
+      hint: 'Capitals and punctuation must match.',
+    });
+  });
+
+  it.each(['out, / The boats', 'out, // The boats'])(
+    'reads the slash in "%s" as a line break',
+    (quote) => {
+      expect(resolveQuote(quote, 'The tide is out,\nThe boats lie down.')).toMatchObject({
+        line: { quote: 'out,\nThe boats' },
+      });
+    },
+  );
+
+  it('keeps a slash that the passage has', () => {
+    expect(resolveQuote('in / out', 'Tide in out, then in / out.')).toMatchObject({
+      line: { quote: 'in / out' },
+    });
   });
 
   it('refuses a quote that the Reading already has', () => {

@@ -21,6 +21,10 @@ describe('formatOpening', () => {
     );
   });
 
+  it('sets a heading off from the paragraph after it', () => {
+    expect(formatOpening('Chapter 1\n\nNobody came.')).toBe('Chapter 1 · Nobody came.');
+  });
+
   it('skips a long run of leading whitespace', () => {
     expect(formatOpening(`${'\n'.repeat(5_000)}Nobody came.`)).toBe('Nobody came.');
   });

@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import { createEvidence } from '../../evidence/evidence-line';
 import { buildPassage } from '../../passage/build-passage';
-import { describeEvidence, formatQuote, replaceLineBreaks } from '../format-quote';
+import { describeEvidence, formatPreview, formatQuote, replaceLineBreaks } from '../format-quote';
 
 const VERSE = 'One line,\r\n  Two lines.\n\nThree,\nFour.';
 const LINE = createEvidence('line', VERSE, { start: 4, end: 16 });
@@ -12,8 +12,17 @@ describe('formatQuote', () => {
     expect(formatQuote('a dark\r\n  night', false)).toBe('a dark night');
   });
 
-  it('keeps one line break between lines of verse', () => {
-    expect(formatQuote('A  dark\r\n  Night', true)).toBe('A dark\nNight');
+  it('puts one slash between lines of verse', () => {
+    expect(formatQuote('A  dark\r\n  Night', true)).toBe('A dark / Night');
+  });
+});
+
+describe('formatPreview', () => {
+  it.each([
+    ['verse', true, 'One line, / Two l…'],
+    ['prose', false, 'One line, Two l…'],
+  ])('shows the first 15 characters of %s', (_name, isVerse, expected) => {
+    expect(formatPreview(VERSE, isVerse, 15)).toBe(expected);
   });
 });
 
@@ -26,7 +35,7 @@ describe('replaceLineBreaks', () => {
 describe('describeEvidence', () => {
   it('gives the lines of a verse quote', () => {
     expect(describeEvidence(LINE, buildPassage(VERSE))).toEqual({
-      quote: 'line,\nTwo',
+      quote: 'line, / Two',
       location: 'Paragraph 1, lines 1–2',
     });
   });
