@@ -97,6 +97,8 @@ test('a covered passage keeps its position through a change of the type size', a
   await tapWords(page, 'Hyperborean');
   await tapButtons(page, /^Savage/, /Show in passage$/, 'Type size');
   await tapButtons(page, 'Larger type', 'Larger type', 'Larger type', 'Done');
+  // Long enough for the covered list to give up its own jump.
+  await page.waitForTimeout(1_000);
 
   await tapButtons(page, 'Back', 'Back');
 

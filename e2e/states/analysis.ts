@@ -28,9 +28,9 @@ export const ANALYSIS_STATES: ScreenState[] = [
     getMarker: (page) => getText(page, /sentences of more than 25 words$/),
   },
   {
-    name: 'insights-tensions-verse',
-    route: '/texts/orchard/tensions',
-    getMarker: (page) => getText(page, /of more than 25 words$/),
+    name: 'insights-echo-in-verse',
+    route: '/texts/orchard/echo?index=0',
+    getMarker: (page) => getHeading(page, / ×\d+$/),
   },
   {
     name: 'insights-echoes',

@@ -62,7 +62,7 @@ export const TEXT_EDITOR_STATES: ScreenState[] = [
     name: 'text-editor-reading-position',
     route: '/texts/ferry',
     async performSteps(page) {
-      await findInPassage(page, 'heron');
+      await findInPassage(page, 'nothing at all');
       await waitForStableLayout(page);
       await tapButtons(page, 'Done', 'Edit');
     },

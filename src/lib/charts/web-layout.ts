@@ -45,7 +45,7 @@ export function layOutWeb(nodeRadii: readonly number[], metrics: WebMetrics): We
     const nextAngle = isAbove ? angle - step : angle + step;
     const unitX = Math.sin(angle);
     const riseY = radiusY * Math.abs(Math.cos(nextAngle) - Math.cos(angle));
-    const unitReach = ((nodeRadius + labelGap / 2) * (unitX - Math.sin(nextAngle))) / riseY;
+    const unitReach = (nodeRadius * (unitX - Math.sin(nextAngle))) / riseY;
     const y = height / 2 - radiusY * Math.cos(angle);
     return { y, isAbove, unitX, unitEdge: Math.max(unitX - unitReach, unitX / 2) };
   });
