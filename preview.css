@@ -10,7 +10,8 @@ body {
   text-wrap-style: pretty;
 }
 
-/* A multiline TextInput grows with its text. */
+/* A multiline TextInput grows with its text, and keeps its padding around the caret. */
 textarea {
   field-sizing: content;
+  scroll-padding-block: 12px;
 }

@@ -13,6 +13,7 @@ export default function LoadingRoute() {
     <Screen hasBackdrop>
       {hasFailed ? (
         <StatusMessage
+          isFullScreen
           isError
           title="Your library could not be opened"
           description="Nothing has been changed or deleted."

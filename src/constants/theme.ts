@@ -126,6 +126,8 @@ export const size = {
   gutter: 32,
   scrubber: 24,
   headerSide: 72,
+  /** A list's large title has left the viewport at this offset. */
+  titleCollapse: 64,
   headerCollapse: 140,
   swipeAction: 92,
   figureColumn: 72,
@@ -174,8 +176,9 @@ export const ringSize = {
 
 export const chartSize = {
   barChartHeight: 52,
-  minBarHeight: 1,
-  maxBarWidth: 6,
+  minBarHeight: 7,
+  maxBarWidth: 12,
+  barRadius: 3,
   maxBarPitch: 24,
   plotHeight: 18,
   plotHeightLarge: 28,

@@ -35,6 +35,14 @@ describe('Evidence in Passage', () => {
     expect(getHighlightedText('overlap')).toBe('circled overhead.');
   });
 
+  it('closes the sheet of citing Readings on Close', async () => {
+    await pressWords('lamp');
+
+    await pressButton('Close');
+
+    expect(screen.queryByText('Cited in 1 Reading')).toBeNull();
+  });
+
   it('marks the numbers of quoted paragraphs', () => {
     expect(getLabels(/^Paragraph \d/)).toEqual([
       'Paragraph 1, quoted',

@@ -14,29 +14,28 @@ interface BarChartProps {
 /** Draws all bars as two paths, one a color. Its container gives the text equivalent. */
 export function BarChart({ bars, tone }: BarChartProps) {
   const { width, onLayout } = useMeasuredWidth();
-  const { barChartHeight, minBarHeight, maxBarWidth, maxBarPitch } = chartSize;
+  const { barChartHeight, minBarHeight, maxBarWidth, maxBarPitch, barRadius } = chartSize;
   const barWidth = Math.min((width / bars.length) * proportion.barFill, maxBarWidth);
   const pitch = Math.min((width - barWidth) / Math.max(bars.length - 1, 1), maxBarPitch);
-  // A round cap extends each end of a stroke by half its width.
-  const capRadius = barWidth / 2;
+  // Each bar is inset by this radius, and a stroke with round joins fills it out.
+  const radius = Math.min(barWidth / 2, barRadius);
 
   function buildPath(isFlagged: boolean): string {
     return bars
       .map((bar, index) => {
-        const length = Math.max(bar.height * (barChartHeight - barWidth), minBarHeight);
-        const x = capRadius + index * pitch;
-        return bar.isFlagged === isFlagged
-          ? `M${x.toFixed(1)} ${barChartHeight - capRadius}v${-length}`
-          : '';
+        const height = Math.max(bar.height * barChartHeight, minBarHeight);
+        const x = (radius + index * pitch).toFixed(1);
+        const outline = `M${x} ${barChartHeight - radius}V${barChartHeight - height + radius}h${barWidth - 2 * radius}V${barChartHeight - radius}z`;
+        return bar.isFlagged === isFlagged ? outline : '';
       })
       .join('');
   }
 
   return (
     <View aria-hidden onLayout={onLayout}>
-      <Svg width="100%" height={barChartHeight} strokeWidth={barWidth} strokeLinecap="round">
-        <Path d={buildPath(false)} stroke={color.surfaceSelected} />
-        <Path d={buildPath(true)} stroke={color[tone]} />
+      <Svg width="100%" height={barChartHeight} strokeWidth={2 * radius} strokeLinejoin="round">
+        <Path d={buildPath(false)} stroke={color.surfaceSelected} fill={color.surfaceSelected} />
+        <Path d={buildPath(true)} stroke={color[tone]} fill={color[tone]} />
       </Svg>
     </View>
   );

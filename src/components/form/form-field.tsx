@@ -85,7 +85,7 @@ export function FormField({
 
 const styles = StyleSheet.create({
   flexible: { flex: 1 },
-  frame: { flexDirection: 'row', alignItems: 'center' },
+  frame: { flexDirection: 'row', alignItems: 'center', borderColor: color.border },
   framed: { paddingHorizontal: space.lg },
   focused: { borderColor: color.accentBorder },
   invalid: { borderColor: color.danger },

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { maxFontScale, size, space } from '@/constants/theme';
 import { replaceLineBreaks } from '@/lib/format/format-quote';
@@ -8,7 +8,9 @@ import { FormField } from './form-field';
 interface TitleFieldProps {
   value: string;
   maxLength: number;
+  placeholder: string;
   error?: string;
+  frameStyle?: StyleProp<ViewStyle>;
   onChangeText: (value: string) => void;
 }
 
@@ -18,7 +20,6 @@ export function TitleField({ maxLength, onChangeText, ...rest }: TitleFieldProps
     <FormField
       multiline
       label="Title"
-      placeholder="Title"
       variant="titleMedium"
       returnKeyType="done"
       submitBehavior="blurAndSubmit"

@@ -44,13 +44,9 @@ export function OccurrenceList({ text, passage, analysis, kind, index }: Occurre
   return (
     <ListScreen
       overline={text.title}
-      title={
-        <>
-          {label}{' '}
-          <AppText variant="titleDialog" tone={tone}>
-            ×{formatNumber(spans.length)}
-          </AppText>
-        </>
+      title={label}
+      titleSuffix={
+        <AppText variant="titleDialog" tone={tone}>{` ×${formatNumber(spans.length)}`}</AppText>
       }
       header={
         <View accessible role="img" aria-label={plotSummary} style={styles.plot}>

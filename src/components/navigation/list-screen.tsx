@@ -50,6 +50,7 @@ export function ListScreen<Item>({
         <VirtualList
           data={items}
           gap={gap}
+          compactTitle={titleProps.title}
           keyExtractor={(_, index) => String(index)}
           ListHeaderComponent={heading}
           renderItem={({ item }) => renderItem(item)}

@@ -7,6 +7,7 @@ export function NotFound({ subject }: { subject: 'text' | 'Reading' | 'page' }) 
   return (
     <Screen>
       <StatusMessage
+        isFullScreen
         icon="help-circle"
         title={`This ${subject} isn’t here`}
         description="It may have been deleted. The rest of your library is unchanged."

@@ -13,6 +13,7 @@ export function RecoveryScreen({ retry }: ErrorBoundaryProps) {
   return (
     <Screen hasBackdrop>
       <StatusMessage
+        isFullScreen
         isError
         title="Something went wrong"
         description="Your saved texts and Readings are safe. Unfinished work is kept as a draft."

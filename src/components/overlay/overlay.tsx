@@ -9,6 +9,7 @@ import { useBarLayout } from '@/hooks/use-bar-layout';
 
 import { AppText } from '../ui/app-text';
 import { GradientFill } from '../ui/gradient-fill';
+import { IconButton } from '../ui/icon-button';
 import { surfaces } from '../ui/surfaces';
 
 interface OverlayProps {
@@ -17,7 +18,7 @@ interface OverlayProps {
   kind: 'dialog' | 'sheet';
   /** Leaves the screen behind undimmed, for a control whose effect shows there. */
   hasScrim?: boolean;
-  /** A compact button at the end of the title's line. */
+  /** Replaces a sheet's Close button. */
   action?: ReactNode;
   onClose: () => void;
 }
@@ -37,10 +38,10 @@ export function Overlay({
   const insets = useSafeAreaInsets();
   const { bottomOffset, sideMargin } = useBarLayout();
   const isMotionReduced = useReducedMotion();
+  const isSheet = kind === 'sheet';
   const margins = {
     paddingTop: insets.top + space.lg,
-    // Slightly below the bottom bar, so that a sheet's rounder corners cover it.
-    paddingBottom: bottomOffset - space.sm,
+    paddingBottom: bottomOffset,
     paddingHorizontal: sideMargin,
   };
 
@@ -54,16 +55,21 @@ export function Overlay({
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.container}>
+        {/* Hides the bottom bar's corners, which are less round than a sheet's. */}
+        {isSheet && (
+          <View style={[styles.barCover, { height: bottomOffset + corners.dialog.borderRadius }]} />
+        )}
         <Pressable
-          role="button"
-          aria-label="Close"
+          aria-hidden
+          accessible={false}
+          tabIndex={-1}
           onPress={onClose}
           style={[StyleSheet.absoluteFill, hasScrim && styles.scrim]}
         />
-        <View style={[styles.area, margins, kind === 'dialog' && styles.centeredArea]}>
+        <View style={[styles.area, margins, !isSheet && styles.centeredArea]}>
           <View
             onAccessibilityEscape={onClose}
-            style={[surfaces.floating, styles.panel, kind === 'dialog' && styles.dialog]}
+            style={[surfaces.floating, styles.panel, !isSheet && styles.dialog]}
           >
             <GradientFill name="raised" />
             <ScrollView
@@ -81,7 +87,13 @@ export function Overlay({
                 >
                   {title}
                 </AppText>
-                {action && <View style={styles.action}>{action}</View>}
+                {isSheet && (
+                  <View style={styles.action}>
+                    {action ?? (
+                      <IconButton icon="x" label="Close" onPress={onClose} style={styles.close} />
+                    )}
+                  </View>
+                )}
               </View>
               {children}
             </ScrollView>
@@ -94,6 +106,8 @@ export function Overlay({
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
+  barCover: { ...StyleSheet.absoluteFill, top: 'auto', backgroundColor: color.background },
+  close: { marginRight: -space.xs },
   scrim: { backgroundColor: color.scrim },
   area: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   centeredArea: { justifyContent: 'center', alignItems: 'center', paddingHorizontal: space.lg },

@@ -52,7 +52,7 @@ export function FindBar({ find, onDone }: { find: PassageFind; onDone: () => voi
               onSubmitEditing={() => stepMatch(1)}
             >
               <AppText variant="caption" tone="textMuted" style={styles.status}>
-                {isNarrow && status && !hasMatches ? 'None' : status}
+                {isNarrow && status && !hasMatches ? '0 of 0' : status}
               </AppText>
             </SearchField>
           </View>

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { maxFontScale, space } from '@/constants/theme';
+import { space } from '@/constants/theme';
 import type { Span } from '@/lib/text/span';
 
 import { ActionBar } from '../bar/action-bar';
 import type { LoadedText } from '../navigation/text-loader';
-import { AppText } from '../ui/app-text';
+import { CompactTitle } from '../ui/compact-title';
 import { Screen } from '../ui/screen';
 import { PassageReader } from './passage-reader';
 import { PassageToolButtons, type PassageTool } from './passage-tool-buttons';
@@ -25,15 +25,7 @@ export function PassageScreen({ text, passage, target, isTargetSelected }: Passa
 
   return (
     <Screen>
-      <AppText
-        role="heading"
-        variant="titleCompact"
-        numberOfLines={1}
-        maxFontSizeMultiplier={maxFontScale.title}
-        style={styles.title}
-      >
-        {text.title}
-      </AppText>
+      <CompactTitle style={styles.title}>{text.title}</CompactTitle>
       <PassageReader
         key={text.bodyRevision}
         textId={text.id}
@@ -54,5 +46,5 @@ export function PassageScreen({ text, passage, target, isTargetSelected }: Passa
 }
 
 const styles = StyleSheet.create({
-  title: { paddingTop: space.md, paddingHorizontal: space.margin, textAlign: 'center' },
+  title: { paddingTop: space.md, paddingHorizontal: space.margin },
 });

@@ -82,7 +82,14 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  gauge: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: space.sm },
+  // The padding offsets the label, which centers the ticks on the buttons.
+  gauge: {
+    flex: 1,
+    paddingBottom: space.margin,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+  },
   ticks: { flexDirection: 'row', alignSelf: 'stretch', gap: space.xxs },
   tick: { ...corners.track, flex: 1, height: size.track, backgroundColor: color.borderStrong },
   filledTick: { backgroundColor: color.accent },

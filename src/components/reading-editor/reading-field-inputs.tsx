@@ -26,6 +26,8 @@ export function ReadingFieldInputs({ form, hasSubmitted }: ReadingFieldInputsPro
   return (
     <View style={styles.fields}>
       <TitleField
+        placeholder="Name this Reading"
+        frameStyle={styles.title}
         maxLength={MAX_LENGTH.readingTitle}
         value={fields.title}
         error={errors.title}
@@ -64,6 +66,7 @@ export function ReadingFieldInputs({ form, hasSubmitted }: ReadingFieldInputsPro
 
 const styles = StyleSheet.create({
   fields: { gap: space.sm, paddingBottom: space.sm },
+  title: { marginBottom: space.sm, borderBottomWidth: size.hairline },
   labelRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -32,6 +32,7 @@ export function ReadingDetail({ reading }: { reading: Reading }) {
     <Screen>
       <VirtualList
         isReorderable
+        compactTitle={title}
         gap={space.lg}
         data={evidence}
         keyExtractor={(line) => line.id}

@@ -37,5 +37,5 @@ export function FlaggedNotice({ textId }: { textId: string }) {
 }
 
 const styles = StyleSheet.create({
-  notice: { marginTop: space.sm },
+  notice: { marginTop: space.md },
 });

@@ -8,6 +8,7 @@ import { formatCount } from '@/lib/format/format-count';
 import type { TextSummary } from '@/lib/records';
 
 import { AppText } from '../ui/app-text';
+import { CompactTitle } from '../ui/compact-title';
 import { FadeIn } from '../ui/fade-in';
 import { FontScaleLimit } from '../ui/font-scale-limit';
 
@@ -40,14 +41,7 @@ export function TextHeader({ text, isCollapsed }: { text: TextSummary; isCollaps
         <FontScaleLimit value={maxFontScale.title}>
           {isCollapsed ? (
             <FadeIn>
-              <AppText
-                role="heading"
-                variant="titleCompact"
-                numberOfLines={1}
-                style={styles.collapsedTitle}
-              >
-                {text.title}
-              </AppText>
+              <CompactTitle>{text.title}</CompactTitle>
             </FadeIn>
           ) : (
             <ExpandedTitle text={text} />
@@ -91,6 +85,5 @@ const styles = StyleSheet.create({
   header: { overflow: 'hidden' },
   content: { paddingHorizontal: space.margin, paddingVertical: space.sm },
   measuredContent: { position: 'absolute', left: 0, right: 0 },
-  collapsedTitle: { textAlign: 'center' },
   expanded: { paddingVertical: space.xs },
 });

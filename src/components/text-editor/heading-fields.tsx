@@ -29,6 +29,7 @@ export function HeadingFields({ form }: { form: TextForm }) {
     <FontScaleLimit value={maxFontScale.title}>
       <View style={styles.fields}>
         <TitleField
+          placeholder="Title"
           maxLength={MAX_LENGTH.textTitle}
           value={title}
           error={hasBody && title.trim() === '' ? 'Enter a title to save this text' : undefined}

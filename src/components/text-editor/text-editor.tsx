@@ -79,5 +79,5 @@ export function TextEditor({ textId, savedFields }: TextEditorProps) {
 }
 
 const styles = StyleSheet.create({
-  fields: { flex: 1, paddingHorizontal: space.margin, paddingBottom: space.sm },
+  fields: { flex: 1, paddingHorizontal: space.margin },
 });

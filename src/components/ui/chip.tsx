@@ -9,12 +9,14 @@ import { Touchable, type TouchableProps } from './touchable';
 interface ChipProps extends TouchableProps {
   label: string;
   icon?: IconName;
+  /** The state of a chip that toggles. Absent on one that performs an action. */
   isActive?: boolean;
 }
 
 /** A small bordered control, drawn inside a full-size touch target. */
-export function Chip({ label, icon, isActive = false, style, ...rest }: ChipProps) {
-  const tone = isActive ? 'accent' : 'textPassage';
+export function Chip({ label, icon, isActive, style, ...rest }: ChipProps) {
+  const toggleTone = isActive ? 'accent' : 'textMuted';
+  const tone = isActive === undefined ? 'textPassage' : toggleTone;
   return (
     <Touchable aria-label={label} style={[styles.target, style]} {...rest}>
       <View style={[styles.chip, isActive && styles.active]}>

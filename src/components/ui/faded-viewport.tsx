@@ -1,22 +1,37 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { size } from '@/constants/theme';
+import { color, size, space } from '@/constants/theme';
 
+import { CompactTitle } from './compact-title';
 import { FadeIn } from './fade-in';
 import { GradientFill } from './gradient-fill';
+
+interface FadedViewportProps {
+  isScrolled: boolean;
+  /** Covers the top edge, in place of a large title that has scrolled away. */
+  title?: string;
+}
 
 /** Holds a scrolling child, and fades it out at the top edge while it is scrolled. */
 export function FadedViewport({
   isScrolled,
+  title,
   children,
-}: PropsWithChildren<{ isScrolled: boolean }>) {
+}: PropsWithChildren<FadedViewportProps>) {
   return (
     <View style={styles.viewport}>
       {children}
       {isScrolled && (
-        <FadeIn style={styles.topEdge}>
-          <GradientFill name="topEdge" />
+        <FadeIn key={title} aria-hidden style={styles.topEdge}>
+          {title !== undefined && (
+            <View style={styles.title}>
+              <CompactTitle>{title}</CompactTitle>
+            </View>
+          )}
+          <View style={styles.fade}>
+            <GradientFill name="topEdge" />
+          </View>
         </FadeIn>
       )}
     </View>
@@ -25,12 +40,11 @@ export function FadedViewport({
 
 const styles = StyleSheet.create({
   viewport: { flex: 1 },
-  topEdge: {
-    position: 'absolute',
-    top: 0,
-    left: 0,
-    right: 0,
-    height: size.edgeFade,
-    pointerEvents: 'none',
+  topEdge: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
+  title: {
+    paddingVertical: space.sm,
+    paddingHorizontal: space.margin,
+    backgroundColor: color.background,
   },
+  fade: { height: size.edgeFade },
 });

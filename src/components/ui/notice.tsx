@@ -48,5 +48,5 @@ const styles = StyleSheet.create({
     backgroundColor: color.accentSurface,
   },
   error: { backgroundColor: color.dangerSurface },
-  message: { flex: 1, padding: space.sm },
+  message: { flex: 1, paddingHorizontal: space.sm, paddingVertical: space.md },
 });

@@ -6,14 +6,16 @@ import { space } from '@/constants/theme';
 import { AppText } from './app-text';
 
 export interface ScreenTitleProps {
-  title: ReactNode;
+  title: string;
+  /** Follows the title on its line, and wraps with it. */
+  titleSuffix?: ReactNode;
   overline?: string;
   /** A short note at the end of the title's line. */
   detail?: string;
   subtitle?: string;
 }
 
-export function ScreenTitle({ title, overline, detail, subtitle }: ScreenTitleProps) {
+export function ScreenTitle({ title, titleSuffix, overline, detail, subtitle }: ScreenTitleProps) {
   return (
     <View style={styles.header}>
       {overline !== undefined && (
@@ -24,6 +26,7 @@ export function ScreenTitle({ title, overline, detail, subtitle }: ScreenTitlePr
       <View style={styles.titleRow}>
         <AppText role="heading" variant="titleLarge" numberOfLines={3} style={styles.title}>
           {title}
+          {titleSuffix}
         </AppText>
         {detail !== undefined && (
           <AppText variant="caption" tone="textMuted">

@@ -1,5 +1,6 @@
 import type { PropsWithChildren } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { size, space } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/use-announcement';
@@ -16,9 +17,11 @@ interface StatusMessageProps {
   title: string;
   description?: string;
   isError?: boolean;
+  /** For a screen without a header or a bottom bar, where it is centered in the window. */
+  isFullScreen?: boolean;
 }
 
-const LONG_TITLE_LENGTH = 36;
+const LONG_TITLE_LENGTH = 48;
 
 /** An empty or error state that fills its area. `children` is the action that leads on. */
 export function StatusMessage({
@@ -26,9 +29,12 @@ export function StatusMessage({
   title,
   description,
   isError = false,
+  isFullScreen = false,
   children,
 }: PropsWithChildren<StatusMessageProps>) {
   const { clearance } = useBarLayout();
+  const insets = useSafeAreaInsets();
+  const paddingBottom = isFullScreen ? insets.top + space.margin : clearance;
   const { isNarrow } = useCompactLayout();
   useAnnouncement(isError ? title : null);
 
@@ -36,7 +42,7 @@ export function StatusMessage({
     <ScrollView
       showsVerticalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.container, { paddingBottom: clearance }]}
+      contentContainerStyle={[styles.container, { paddingBottom }]}
     >
       <FadeIn style={styles.message}>
         <Emblem icon={isError ? 'alert-triangle' : icon} />

@@ -34,5 +34,5 @@ export function TabScreen({
 }
 
 const styles = StyleSheet.create({
-  header: { gap: space.sm, paddingTop: space.lg, paddingHorizontal: space.margin },
+  header: { gap: space.md, paddingTop: space.lg, paddingHorizontal: space.margin },
 });

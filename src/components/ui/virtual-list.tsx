@@ -3,7 +3,7 @@ import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState, type Ref } from 'react';
 import { StyleSheet, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 
-import { space } from '@/constants/theme';
+import { size, space } from '@/constants/theme';
 import { useBarLayout } from '@/hooks/use-bar-layout';
 import { useListJump, type ListPosition } from '@/hooks/use-list-jump';
 
@@ -29,6 +29,8 @@ interface VirtualListProps<Item> extends FlashListProps<Item>, ListScrollProps {
   extraClearance?: number;
   /** Turns off scroll anchoring, which would hide an item that moves to the top. */
   isReorderable?: boolean;
+  /** Stays at the top once the large title in the list's header has scrolled away. */
+  compactTitle?: string;
 }
 
 /** The app's scrolling list: virtualized, without a scrollbar, and clear of the bottom bar. */
@@ -37,6 +39,7 @@ export function VirtualList<Item>({
   gap = 0,
   extraClearance = 0,
   isReorderable = false,
+  compactTitle,
   getInitialPosition,
   onPositionChange,
   renderItem,
@@ -47,6 +50,7 @@ export function VirtualList<Item>({
   // The list stays hidden until it has reached this position, so that its top does not flash.
   const [pendingPosition, setPendingPosition] = useState(getInitialPosition);
   const [isScrolled, setIsScrolled] = useState(false);
+  const [isPastTitle, setIsPastTitle] = useState(false);
 
   const paddingBottom = clearance + extraClearance;
   const { jumpToPosition, alignList, endJump } = useListJump(listRef, paddingBottom, () =>
@@ -72,6 +76,7 @@ export function VirtualList<Item>({
 
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
     setIsScrolled(nativeEvent.contentOffset.y > 0);
+    setIsPastTitle(nativeEvent.contentOffset.y > size.titleCollapse);
     alignList();
     const list = listRef.current;
     const index = list?.getFirstVisibleIndex() ?? 0;
@@ -85,7 +90,7 @@ export function VirtualList<Item>({
   }
 
   return (
-    <FadedViewport isScrolled={isScrolled}>
+    <FadedViewport isScrolled={isScrolled} title={isPastTitle ? compactTitle : undefined}>
       <View style={[styles.list, pendingPosition && styles.hidden]}>
         <FlashList
           ref={listRef}
