@@ -87,9 +87,9 @@ export type TypographyName = keyof typeof typography;
 export const passageScale = {
   lineHeight: 31 / 19,
   verseLineHeight: 28 / 19,
-  lineGap: 0.36,
+  lineGap: 0.6,
   paragraphGap: 0.95,
-  stanzaGap: 1.45,
+  stanzaGap: 1.7,
   indentColumn: 0.4,
 } as const;
 

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { space } from '@/constants/theme';
+import { useCompactLayout } from '@/hooks/use-compact-layout';
 import type { Reading } from '@/lib/records';
 
 import { AppText } from '../ui/app-text';
@@ -17,6 +18,7 @@ interface ReadingOptionProps extends TouchableProps {
 
 /** A Reading as one row of a sheet. */
 export function ReadingOption({ reading, icon, detail, ...rest }: ReadingOptionProps) {
+  const { isShort } = useCompactLayout();
   return (
     <Touchable
       aria-label={`${reading.title}, ${reading.confidence}% confidence`}
@@ -29,7 +31,7 @@ export function ReadingOption({ reading, icon, detail, ...rest }: ReadingOptionP
           {reading.title}
         </AppText>
         {detail !== undefined && (
-          <AppText variant="preview" tone="textPreview" numberOfLines={2}>
+          <AppText variant="preview" tone="textPreview" numberOfLines={isShort ? 1 : 2}>
             {detail}
           </AppText>
         )}
@@ -41,5 +43,5 @@ export function ReadingOption({ reading, icon, detail, ...rest }: ReadingOptionP
 
 const styles = StyleSheet.create({
   option: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.md },
-  labels: { flex: 1 },
+  labels: { flex: 1, gap: space.xs },
 });

@@ -36,8 +36,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.margin,
     paddingVertical: space.sm,
   },
-  leading: { width: size.headerSide, alignItems: 'flex-start' },
-  trailing: { width: size.headerSide, alignItems: 'flex-end' },
+  leading: { minWidth: size.headerSide, alignItems: 'flex-start' },
+  trailing: { minWidth: size.headerSide, alignItems: 'flex-end' },
   title: { flex: 1, textAlign: 'center' },
   cancel: { justifyContent: 'center' },
 });

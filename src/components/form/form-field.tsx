@@ -1,7 +1,7 @@
 import { useId, type PropsWithChildren } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { color, space } from '@/constants/theme';
+import { color, size, space } from '@/constants/theme';
 import { useLengthLimit, type LengthLimit } from '@/hooks/use-length-limit';
 
 import { ErrorMessage } from '../ui/error-message';
@@ -57,7 +57,7 @@ export function FormField({
           isFlexible && styles.flexible,
           isFramed && [surfaces.field, styles.framed],
           focusedFieldId === fieldId && styles.focused,
-          Boolean(message) && styles.invalid,
+          Boolean(message) && [styles.invalid, !isFramed && styles.underlined],
           frameStyle,
         ]}
       >
@@ -76,7 +76,7 @@ export function FormField({
       <ErrorMessage
         message={message}
         detail={limitMessage ? limitDetail : errorDetail}
-        style={[styles.error, (isFramed || isFlexible) && styles.spacedError]}
+        style={styles.error}
       />
       <FieldAccessory nativeId={generatedId} isFocused={focusedFieldId === fieldId} />
     </View>
@@ -89,7 +89,7 @@ const styles = StyleSheet.create({
   framed: { paddingHorizontal: space.lg },
   focused: { borderColor: color.accentBorder },
   invalid: { borderColor: color.danger },
+  underlined: { borderBottomWidth: size.hairline },
   input: { flex: 1, alignSelf: 'stretch' },
-  error: { paddingBottom: space.sm },
-  spacedError: { paddingTop: space.sm },
+  error: { paddingVertical: space.sm },
 });

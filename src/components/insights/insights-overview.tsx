@@ -21,6 +21,8 @@ import { InsightCard } from './insight-card';
 import { LayoutNotices } from './layout-notices';
 
 const MAX_BAR_COUNT = 72;
+/** Keeps a silence short in its chart, also when the text has no long paragraph. */
+const MIN_SILENCE_CHART_LENGTH = 3 * SILENCE_THRESHOLD;
 const TOP_ECHO_COUNT = 3;
 const CARDS = [TensionsCard, EchoesCard, SilencesCard];
 
@@ -110,7 +112,13 @@ function SilencesCard({ text, analysis: { paragraphs, silences } }: AnalyzedText
     >
       <BarChart
         tone="silence"
-        bars={buildLengthBars(lengths, MAX_BAR_COUNT, isSilence, 'shortest')}
+        bars={buildLengthBars(
+          lengths,
+          MAX_BAR_COUNT,
+          isSilence,
+          'shortest',
+          MIN_SILENCE_CHART_LENGTH,
+        )}
       />
     </InsightCard>
   );

@@ -87,6 +87,6 @@ const styles = StyleSheet.create({
     columnGap: space.md,
     marginBottom: space.sm,
   },
-  verseLine: { marginTop: space.sm },
+  verseLine: { marginTop: space.sm + space.xxs },
   location: { flexShrink: 1 },
 });

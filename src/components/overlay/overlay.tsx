@@ -67,6 +67,11 @@ export function Overlay({
           style={[StyleSheet.absoluteFill, hasScrim && styles.scrim]}
         />
         <View style={[styles.area, margins, !isSheet && styles.centeredArea]}>
+          {!hasScrim && (
+            <View style={styles.fade}>
+              <GradientFill name="bottomEdge" />
+            </View>
+          )}
           <View
             onAccessibilityEscape={onClose}
             style={[surfaces.floating, styles.panel, !isSheet && styles.dialog]}
@@ -107,6 +112,7 @@ export function Overlay({
 const styles = StyleSheet.create({
   container: { flex: 1 },
   barCover: { ...StyleSheet.absoluteFill, top: 'auto', backgroundColor: color.background },
+  fade: { height: 3 * space.xxl, marginBottom: -2 * space.xxl, pointerEvents: 'none' },
   close: { marginRight: -space.xs },
   scrim: { backgroundColor: color.scrim },
   area: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },

@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
-import { StyleSheet, View, type TextInput } from 'react-native';
+import { Platform, StyleSheet, View, type TextInput } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -25,15 +25,21 @@ export function FindBar({ find, onDone }: { find: PassageFind; onDone: () => voi
     ? `${formatNumber(activeIndex + 1)} of ${formatNumber(matches.length)}`
     : 'No matches';
   const status = query.trim() === '' ? null : position;
+  // A narrow bar has room for the arrows or for "No matches", but not for both.
+  const hasArrows = !isNarrow || hasMatches || status === null;
   useAnnouncement(status);
 
   // A query from an earlier Find continues from where the reader is now.
   const resumeQuery = useEffectEvent(() => query !== '' && setQuery(query));
   useEffect(() => void resumeQuery(), []);
 
-  // On iOS, `autoFocus` would not select that query.
+  // On iOS, `autoFocus` would not select that query. On Android, `focus` could come too early.
   const inputRef = useRef<TextInput>(null);
-  useEffect(() => inputRef.current?.focus(), []);
+  useEffect(() => {
+    if (Platform.OS === 'ios') {
+      inputRef.current?.focus();
+    }
+  }, []);
 
   return (
     <FontScaleLimit value={maxFontScale.compact}>
@@ -42,8 +48,10 @@ export function FindBar({ find, onDone }: { find: PassageFind; onDone: () => voi
           <View style={styles.field}>
             <SearchField
               ref={inputRef}
+              autoFocus={Platform.OS !== 'ios'}
               selectTextOnFocus
-              hasIcon={!isNarrow}
+              hasIcon={!isNarrow || !hasMatches}
+              isRaised
               label="Find in passage"
               placeholder="Find"
               submitBehavior="submit"
@@ -52,24 +60,29 @@ export function FindBar({ find, onDone }: { find: PassageFind; onDone: () => voi
               onSubmitEditing={() => stepMatch(1)}
             >
               <AppText variant="caption" tone="textMuted" style={styles.status}>
-                {isNarrow && status && !hasMatches ? '0 of 0' : status}
+                {status}
               </AppText>
             </SearchField>
           </View>
-          <IconButton
-            icon="chevron-up"
-            label="Previous match"
-            tone="textPrimary"
-            disabled={!hasMatches}
-            onPress={() => stepMatch(-1)}
-          />
-          <IconButton
-            icon="chevron-down"
-            label="Next match"
-            tone="textPrimary"
-            disabled={!hasMatches}
-            onPress={() => stepMatch(1)}
-          />
+          {hasArrows && (
+            <>
+              {' '}
+              <IconButton
+                icon="chevron-up"
+                label="Previous match"
+                tone="textPrimary"
+                disabled={!hasMatches}
+                onPress={() => stepMatch(-1)}
+              />
+              <IconButton
+                icon="chevron-down"
+                label="Next match"
+                tone="textPrimary"
+                disabled={!hasMatches}
+                onPress={() => stepMatch(1)}
+              />
+            </>
+          )}
           <Button isCompact variant="plain" label="Done" onPress={onDone} />
         </View>
       </KeyboardStickyView>

@@ -33,7 +33,7 @@ export function ReadingFieldInputs({ form, hasSubmitted }: ReadingFieldInputsPro
         error={errors.title}
         onChangeText={(title) => form.setFields({ title })}
       />
-      <View style={styles.labelRow}>
+      <View style={[styles.labelRow, styles.label]}>
         <SectionLabel>Hypothesis</SectionLabel>
         <AppText variant="caption" tone="textMuted">
           {formatNumber(fields.hypothesis.length)} / {formatNumber(MAX_LENGTH.hypothesis)}
@@ -66,7 +66,7 @@ export function ReadingFieldInputs({ form, hasSubmitted }: ReadingFieldInputsPro
 
 const styles = StyleSheet.create({
   fields: { gap: space.sm, paddingBottom: space.sm },
-  title: { marginBottom: space.sm, borderBottomWidth: size.hairline },
+  title: { borderBottomWidth: size.hairline },
   labelRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',

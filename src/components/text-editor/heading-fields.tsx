@@ -51,7 +51,7 @@ export function HeadingFields({ form }: { form: TextForm }) {
 
 const styles = StyleSheet.create({
   fields: {
-    paddingBottom: space.xxs,
+    paddingBottom: space.xs,
     borderBottomWidth: size.hairline,
     borderBottomColor: color.border,
   },

@@ -65,7 +65,7 @@ function TimelineNode({ text, passage, paragraph, isOpen, onToggle }: TimelineNo
   const isLast = index === passage.paragraphs.length - 1;
 
   return (
-    <View style={styles.node}>
+    <View style={[styles.node, isOpen && styles.openNode]}>
       {!isLast && <View style={styles.line} />}
       <Touchable
         aria-label={`${formatParagraphNumber(index)}: ${preview}`}
@@ -108,7 +108,8 @@ function TimelineNode({ text, passage, paragraph, isOpen, onToggle }: TimelineNo
 }
 
 const styles = StyleSheet.create({
-  node: { flexDirection: 'row', paddingBottom: space.lg },
+  node: { flexDirection: 'row' },
+  openNode: { paddingBottom: space.lg },
   line: {
     position: 'absolute',
     top: 0,
@@ -128,5 +129,5 @@ const styles = StyleSheet.create({
     backgroundColor: color.surfaceRaised,
   },
   openNumber: { backgroundColor: color.accent },
-  preview: { paddingTop: space.xs },
+  preview: { paddingTop: space.xs, paddingBottom: space.lg + space.xxs },
 });

@@ -11,7 +11,8 @@ export function WebNodeLabel({ name, label }: { name: string; label: WebLabel })
     <View aria-hidden style={[styles.box, styles[side], isAbove && styles.above, box]}>
       <AppText
         variant="chartLabel"
-        numberOfLines={side === 'center' ? 1 : 2}
+        // With two lines, a long single word would break in place of shrinking.
+        numberOfLines={side !== 'center' && name.includes(' ') ? 2 : 1}
         allowFontScaling={false}
         adjustsFontSizeToFit
         style={[styles.name, { minWidth: centeredWidth }]}
@@ -28,5 +29,5 @@ const styles = StyleSheet.create({
   center: { alignItems: 'center' },
   right: { alignItems: 'flex-start' },
   above: { justifyContent: 'flex-end' },
-  name: { maxWidth: '100%', textAlign: 'center' },
+  name: { maxWidth: '100%', textAlign: 'center', includeFontPadding: false },
 });

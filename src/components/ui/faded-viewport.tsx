@@ -9,7 +9,7 @@ import { GradientFill } from './gradient-fill';
 
 interface FadedViewportProps {
   isScrolled: boolean;
-  /** Covers the top edge, in place of a large title that has scrolled away. */
+  /** Appears above the fade, once a large title has scrolled away. */
   title?: string;
 }
 
@@ -42,8 +42,11 @@ const styles = StyleSheet.create({
   viewport: { flex: 1 },
   topEdge: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
   title: {
-    paddingVertical: space.sm,
+    paddingTop: space.sm,
+    paddingBottom: space.md,
     paddingHorizontal: space.margin,
+    borderBottomWidth: size.hairline,
+    borderBottomColor: color.borderStrong,
     backgroundColor: color.background,
   },
   fade: { height: size.edgeFade },

@@ -2,7 +2,7 @@ import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MAX_LENGTH } from '@/constants/limits';
-import { size, space } from '@/constants/theme';
+import { color, size, space } from '@/constants/theme';
 import { useLengthLimit } from '@/hooks/use-length-limit';
 
 import { ErrorMessage } from './error-message';
@@ -14,6 +14,8 @@ interface SearchFieldProps extends InputProps {
   label: string;
   value: string;
   hasIcon?: boolean;
+  /** Lightens the field, for one that lies on a surface. */
+  isRaised?: boolean;
   onChangeText: (query: string) => void;
 }
 
@@ -23,6 +25,7 @@ const QUERY_LIMIT = { name: 'Search', maxLength: MAX_LENGTH.query };
 export function SearchField({
   label,
   hasIcon = true,
+  isRaised = false,
   onChangeText,
   children,
   ...rest
@@ -35,7 +38,7 @@ export function SearchField({
 
   return (
     <View style={styles.container}>
-      <View style={[surfaces.field, styles.field]}>
+      <View style={[surfaces.field, styles.field, isRaised && styles.raised]}>
         {hasIcon && <Icon name="search" />}
         <Input
           aria-label={label}
@@ -56,5 +59,6 @@ export function SearchField({
 const styles = StyleSheet.create({
   container: { gap: space.xs },
   field: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingLeft: space.md },
+  raised: { backgroundColor: color.surfaceRaised },
   input: { flex: 1, minHeight: size.control - 2 * size.hairline },
 });

@@ -15,13 +15,15 @@ function getFullHeightLength(lengths: readonly number[]): number {
 
 /**
  * Returns at most `maxBarCount` bars for `lengths`, in order. A bar that stands for several lengths
- * shows their `representative`, so that no flagged length is hidden.
+ * shows their `representative`, so that no flagged length is hidden. A length below
+ * `minFullLength` never fills the chart's height.
  */
 export function buildLengthBars(
   lengths: readonly number[],
   maxBarCount: number,
   isFlagged: (length: number) => boolean,
   representative: 'longest' | 'shortest',
+  minFullLength = 1,
 ): LengthBar[] {
   const barCount = Math.min(lengths.length, maxBarCount);
   const pickLength = representative === 'longest' ? Math.max : Math.min;
@@ -31,7 +33,7 @@ export function buildLengthBars(
       .slice(getBucketStart(barIndex), getBucketStart(barIndex + 1))
       .reduce((left, right) => pickLength(left, right)),
   );
-  const fullHeightLength = getFullHeightLength(barLengths);
+  const fullHeightLength = Math.max(getFullHeightLength(barLengths), minFullLength);
   return barLengths.map((length) => ({
     height: Math.min(length / fullHeightLength, 1),
     isFlagged: isFlagged(length),

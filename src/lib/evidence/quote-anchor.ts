@@ -17,15 +17,21 @@ export function hasSameContext(body: string, span: Span, anchor: QuoteAnchor): b
   return prefix === anchor.prefix && suffix === anchor.suffix;
 }
 
+function getContextWords({ prefix, suffix }: QuoteAnchor): string[] {
+  return `${prefix} ${suffix}`.match(/\S+/g) ?? [];
+}
+
 /**
- * Returns the anchor of a quote that was found again at `span`. If most of the context is gone,
- * `span` may be another occurrence. The old context then stays, so that an undo brings the quote back.
+ * Returns the anchor of a quote that was found again at `span`. If most words of the context are
+ * gone, `span` may be another occurrence. The old context then stays, so that an undo restores it.
  */
 export function updateQuoteAnchor(body: string, span: Span, anchor: QuoteAnchor): QuoteAnchor {
-  const contextLength = anchor.prefix.length + anchor.suffix.length;
-  return 2 * scoreContext(body, span, anchor) >= contextLength
-    ? createQuoteAnchor(body, span.start, span.end)
-    : { ...anchor, start: span.start };
+  const newAnchor = createQuoteAnchor(body, span.start, span.end);
+  if (hasSameContext(body, span, anchor)) return newAnchor;
+  const oldWords = getContextWords(anchor);
+  const newWords = getContextWords(newAnchor);
+  const survivingCount = oldWords.filter((word) => newWords.includes(word)).length;
+  return 2 * survivingCount >= oldWords.length ? newAnchor : { ...anchor, start: span.start };
 }
 
 /** Counts the code units that equal the context of `anchor`, outward from each end of `span`. */

@@ -41,4 +41,10 @@ describe('buildLengthBars', () => {
       { height: 1, isFlagged: false },
     ]);
   });
+
+  it('keeps short lengths low under a minimum full length', () => {
+    const bars = buildLengthBars([5, 10], 5, () => true, 'shortest', 40);
+
+    expect(bars.map(({ height }) => height)).toEqual([0.125, 0.25]);
+  });
 });

@@ -67,6 +67,19 @@ describe('recheckEvidence', () => {
     expect(recheckEvidence(BODY + ending, movedLines)).toEqual([line]);
   });
 
+  it('stays on its occurrence after edits on both of its sides, and then above it', () => {
+    const body =
+      'The raven croaks Nevermore at the door.\n\nMuch later, the old woman whispers Nevermore to the cold and empty room.';
+    const start = body.lastIndexOf('Nevermore');
+    const line = createEvidence('line-1', body, { start, end: start + 'Nevermore'.length });
+    const editedBody = body.replace('whispers Nevermore to', 'whispers: Nevermore! to');
+    const prefacedBody = `${'A preface. '.repeat(10)}${editedBody}`;
+
+    const [movedLine] = recheckEvidence(prefacedBody, recheckEvidence(editedBody, [line]));
+
+    expect(movedLine?.anchor.start).toBe(prefacedBody.lastIndexOf('Nevermore'));
+  });
+
   it('takes the new context when half of the old one survives', () => {
     const [line] = recheckEvidence(`${OPENING}${QUOTE}\nNor did he.`, [LINE]);
 
