@@ -92,9 +92,9 @@ test('a covered passage keeps its position through a change of the type size', a
   await launchWithTexts(page, [{ ...NOVEL, readings: [reading] }], '/texts/novel');
   await findInPassage(page, 'Hyperborean');
   await tapButtons(page, 'Done');
+  await tapWords(page, 'Hyperborean');
   await waitForStableLayout(page);
   const initialBox = await getBox(getWord(page, 'Hyperborean'));
-  await tapWords(page, 'Hyperborean');
   await tapButtons(page, /^Savage/, /Show in passage$/, 'Type size');
   await tapButtons(page, 'Larger type', 'Larger type', 'Larger type', 'Done');
   // Long enough for the covered list to give up its own jump.

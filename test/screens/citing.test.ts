@@ -35,6 +35,12 @@ describe('Evidence in Passage', () => {
     expect(getHighlightedText('overlap')).toBe('circled overhead.');
   });
 
+  it('marks the whole quote while its Readings are listed', async () => {
+    await pressWords('lamp');
+
+    expect(getHighlightedText('active')).toBe('The lamp burned low.');
+  });
+
   it('closes the sheet of citing Readings on Close', async () => {
     await pressWords('lamp');
 

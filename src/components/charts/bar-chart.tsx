@@ -17,15 +17,17 @@ export function BarChart({ bars, tone }: BarChartProps) {
   const { barChartHeight, minBarHeight, maxBarWidth, maxBarPitch, barRadius } = chartSize;
   const barWidth = Math.min((width / bars.length) * proportion.barFill, maxBarWidth);
   const pitch = Math.min((width - barWidth) / Math.max(bars.length - 1, 1), maxBarPitch);
+  const getBarHeight = (fraction: number) => Math.max(fraction * barChartHeight, minBarHeight);
+  const chartHeight = getBarHeight(Math.max(...bars.map(({ height }) => height)));
   // Each bar is inset by this radius, and a stroke with round joins fills it out.
   const radius = Math.min(barWidth / 2, barRadius);
 
   function buildPath(isFlagged: boolean): string {
     return bars
       .map((bar, index) => {
-        const height = Math.max(bar.height * barChartHeight, minBarHeight);
+        const height = getBarHeight(bar.height);
         const x = (radius + index * pitch).toFixed(1);
-        const outline = `M${x} ${barChartHeight - radius}V${barChartHeight - height + radius}h${barWidth - 2 * radius}V${barChartHeight - radius}z`;
+        const outline = `M${x} ${chartHeight - radius}V${chartHeight - height + radius}h${barWidth - 2 * radius}V${chartHeight - radius}z`;
         return bar.isFlagged === isFlagged ? outline : '';
       })
       .join('');
@@ -33,7 +35,7 @@ export function BarChart({ bars, tone }: BarChartProps) {
 
   return (
     <View aria-hidden onLayout={onLayout}>
-      <Svg width="100%" height={barChartHeight} strokeWidth={2 * radius} strokeLinejoin="round">
+      <Svg width="100%" height={chartHeight} strokeWidth={2 * radius} strokeLinejoin="round">
         <Path d={buildPath(false)} stroke={color.surfaceSelected} fill={color.surfaceSelected} />
         <Path d={buildPath(true)} stroke={color[tone]} fill={color[tone]} />
       </Svg>

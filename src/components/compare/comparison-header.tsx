@@ -91,9 +91,9 @@ function SideCard({ side, reading, isCollapsed, isStacked }: SideCardProps) {
 }
 
 const styles = StyleSheet.create({
-  cards: { gap: space.sm },
-  sideBySide: { flexDirection: 'row' },
-  card: { gap: space.sm, padding: space.md },
+  cards: { gap: space.md },
+  sideBySide: { flexDirection: 'row', gap: space.sm },
+  card: { gap: space.sm },
   column: { flex: 1 },
   cardTop: { flexDirection: 'row', alignItems: 'flex-start', justifyContent: 'space-between' },
   inlineTitle: { flex: 1, alignSelf: 'center', paddingHorizontal: space.md },

@@ -1,7 +1,7 @@
 import { useRecyclingState } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 
-import { space, type ColorName } from '@/constants/theme';
+import { passageScale, size, space, typography, type ColorName } from '@/constants/theme';
 import { formatLocation } from '@/lib/format/format-location';
 import { formatQuote } from '@/lib/format/format-quote';
 import type { Passage } from '@/lib/passage/build-passage';
@@ -27,13 +27,20 @@ interface SpanCardProps extends LoadedText {
 const BLOCK_BATCH_SIZE = { prose: 5, verse: 20 };
 
 /** Verse has a block for each line, so that a line which wraps still reads as one. */
-function splitIntoBlocks({ body, rows }: Passage, span: Span, isVerse: boolean): Span[] {
-  return isVerse
-    ? sliceSpans(rows, span).map(({ start, end }) => ({
-        start: Math.max(start, span.start),
-        end: Math.min(end, span.end),
-      }))
-    : splitLine(body, span);
+function splitIntoBlocks({ body, rows }: Passage, span: Span, isVerse: boolean) {
+  if (!isVerse) {
+    return splitLine(body, span).map((range) => ({ range, style: undefined }));
+  }
+  return sliceSpans(rows, span).map(({ start, end, indent }, index) => {
+    const indentWidth = indent * typography.prose.fontSize * passageScale.indentColumn;
+    return {
+      range: { start: Math.max(start, span.start), end: Math.min(end, span.end) },
+      style: [
+        index > 0 && styles.verseLine,
+        { marginLeft: Math.min(indentWidth, size.maxCardIndent) },
+      ],
+    };
+  });
 }
 
 /** A piece of the passage with its location, and the actions that lead back to it. */
@@ -55,16 +62,16 @@ export function SpanCard({ text, passage, span, highlights = [], detail }: SpanC
           </AppText>
         )}
       </View>
-      {blocks.slice(0, blockCount).map((block, index) => (
+      {blocks.slice(0, blockCount).map(({ range, style }, index) => (
         <HighlightedText
           key={index}
           variant="prose"
           tone="textPassage"
           text={passage.body}
-          range={block}
+          range={range}
           spans={highlights}
           formatPiece={(piece) => formatQuote(piece, false)}
-          style={isVerse && index > 0 && styles.verseLine}
+          style={style}
         />
       ))}
       {blocks.length > blockCount && (

@@ -3,14 +3,15 @@ import StepIndicator from 'react-native-step-indicator';
 
 import { color, size } from '@/constants/theme';
 
-const DOT_STYLES = {
-  stepIndicatorSize: size.pageDot,
-  currentStepIndicatorSize: size.pageDot,
+// The library draws its first step at the wrong size, so its own circles are left transparent.
+const STEP_STYLES = {
+  stepIndicatorSize: size.dotCurrent,
+  currentStepIndicatorSize: size.dotCurrent,
   currentStepStrokeWidth: 0,
   separatorStrokeWidth: 0,
-  stepIndicatorCurrentColor: color.accent,
-  stepIndicatorFinishedColor: color.borderStrong,
-  stepIndicatorUnFinishedColor: color.borderStrong,
+  stepIndicatorCurrentColor: 'transparent',
+  stepIndicatorFinishedColor: 'transparent',
+  stepIndicatorUnFinishedColor: 'transparent',
 };
 
 export function PageDots({ pageIndex, pageCount }: { pageIndex: number; pageCount: number }) {
@@ -24,8 +25,10 @@ export function PageDots({ pageIndex, pageCount }: { pageIndex: number; pageCoun
       <StepIndicator
         stepCount={pageCount}
         currentPosition={pageIndex}
-        customStyles={DOT_STYLES}
-        renderStepIndicator={() => null}
+        customStyles={STEP_STYLES}
+        renderStepIndicator={({ position }) => (
+          <View style={[styles.dot, position === pageIndex && styles.currentDot]} />
+        )}
       />
     </View>
   );
@@ -33,4 +36,11 @@ export function PageDots({ pageIndex, pageCount }: { pageIndex: number; pageCoun
 
 const styles = StyleSheet.create({
   dots: { width: size.pageDots, alignSelf: 'center', pointerEvents: 'none' },
+  dot: {
+    width: size.dot,
+    height: size.dot,
+    borderRadius: size.dotCurrent,
+    backgroundColor: color.markMuted,
+  },
+  currentDot: { width: size.dotCurrent, height: size.dotCurrent, backgroundColor: color.accent },
 });

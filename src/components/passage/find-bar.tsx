@@ -21,12 +21,11 @@ export function FindBar({ find, onDone }: { find: PassageFind; onDone: () => voi
   const { isNarrow } = useCompactLayout();
   const { query, matches, activeIndex, setQuery, stepMatch } = find;
   const hasMatches = matches.length > 0;
+  const noMatchesLabel = isNarrow ? '0 of 0' : 'No matches';
   const position = hasMatches
     ? `${formatNumber(activeIndex + 1)} of ${formatNumber(matches.length)}`
-    : 'No matches';
+    : noMatchesLabel;
   const status = query.trim() === '' ? null : position;
-  // A narrow bar has room for the arrows or for "No matches", but not for both.
-  const hasArrows = !isNarrow || hasMatches || status === null;
   useAnnouncement(status);
 
   // A query from an earlier Find continues from where the reader is now.
@@ -50,7 +49,7 @@ export function FindBar({ find, onDone }: { find: PassageFind; onDone: () => voi
               ref={inputRef}
               autoFocus={Platform.OS !== 'ios'}
               selectTextOnFocus
-              hasIcon={!isNarrow || !hasMatches}
+              hasIcon={!isNarrow}
               isRaised
               label="Find in passage"
               placeholder="Find"
@@ -63,26 +62,21 @@ export function FindBar({ find, onDone }: { find: PassageFind; onDone: () => voi
                 {status}
               </AppText>
             </SearchField>
-          </View>
-          {hasArrows && (
-            <>
-              {' '}
-              <IconButton
-                icon="chevron-up"
-                label="Previous match"
-                tone="textPrimary"
-                disabled={!hasMatches}
-                onPress={() => stepMatch(-1)}
-              />
-              <IconButton
-                icon="chevron-down"
-                label="Next match"
-                tone="textPrimary"
-                disabled={!hasMatches}
-                onPress={() => stepMatch(1)}
-              />
-            </>
-          )}
+          </View>{' '}
+          <IconButton
+            icon="chevron-up"
+            label="Previous match"
+            tone="textPrimary"
+            disabled={!hasMatches}
+            onPress={() => stepMatch(-1)}
+          />
+          <IconButton
+            icon="chevron-down"
+            label="Next match"
+            tone="textPrimary"
+            disabled={!hasMatches}
+            onPress={() => stepMatch(1)}
+          />
           <Button isCompact variant="plain" label="Done" onPress={onDone} />
         </View>
       </KeyboardStickyView>

@@ -22,7 +22,7 @@ import { ProgressLine } from './progress-line';
 
 export interface PassageListHandle {
   /** Scrolls `span` into the upper part of the viewport, with some context above it. */
-  revealSpan: (span: Span) => void;
+  revealSpan: (span: Span, viewportFraction?: number) => void;
   /** Returns the body offset at the top of the viewport. */
   getTopOffset: () => number;
 }
@@ -75,12 +75,16 @@ export function PassageList({
     [passage, evidenceSpans],
   );
 
-  function getRevealPosition(span: Span): ListPosition {
-    return { ...getRowPosition(rows, span.start), viewportFraction: REVEAL_VIEWPORT_FRACTION };
+  function getRevealPosition(
+    span: Span,
+    viewportFraction = REVEAL_VIEWPORT_FRACTION,
+  ): ListPosition {
+    return { ...getRowPosition(rows, span.start), viewportFraction };
   }
 
   useImperativeHandle(ref, () => ({
-    revealSpan: (span) => listRef.current?.scrollToPosition(getRevealPosition(span)),
+    revealSpan: (span, viewportFraction) =>
+      listRef.current?.scrollToPosition(getRevealPosition(span, viewportFraction)),
     getTopOffset: () => topOffsetRef.current,
   }));
 

@@ -5,7 +5,7 @@ import { useTemporaryMark } from '@/hooks/use-temporary-mark';
 import { getAllEvidence, getFoundSpans } from '@/lib/evidence/citations';
 import type { Passage } from '@/lib/passage/build-passage';
 import { selectWord } from '@/lib/passage/selection';
-import type { Span } from '@/lib/text/span';
+import { doSpansOverlap, type Span } from '@/lib/text/span';
 import { useReadings } from '@/store/selectors';
 
 import { AddToReadingSheet } from '../evidence/add-to-reading-sheet';
@@ -52,12 +52,14 @@ export function PassageReader({
   }
 
   const pressedWord = pressedEvidence?.word;
+  const pressedQuote =
+    pressedEvidence && evidenceSpans.find((span) => doSpansOverlap(span, pressedEvidence.span));
   return (
     <>
       <PassageView
         passage={passage}
         initialSpan={target}
-        markedSpan={markedSpan}
+        markedSpan={pressedQuote ?? markedSpan}
         evidenceSpans={evidenceSpans}
         selection={selection}
         confirmLabel="Use as evidence"

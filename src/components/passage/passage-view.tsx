@@ -4,6 +4,7 @@ import { Keyboard } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { size } from '@/constants/theme';
+import { useCompactLayout } from '@/hooks/use-compact-layout';
 import { usePassageFind } from '@/hooks/use-passage-find';
 import { useStableCallback } from '@/hooks/use-stable-callback';
 import type { Passage, PassageRow } from '@/lib/passage/build-passage';
@@ -38,6 +39,9 @@ interface PassageViewProps extends PassageScrollProps, FindVisibilityProps {
   onEvidencePress?: (span: Span, word: Span | null) => void;
 }
 
+/** On a short screen, a tapped highlight moves this high, to stay above the sheet that it opens. */
+const ABOVE_SHEET_FRACTION = 0.1;
+
 /** The passage with its evidence, word selection and Find: the one component behind every use. */
 export function PassageView({
   passage,
@@ -57,6 +61,7 @@ export function PassageView({
   const listRef = useRef<PassageListHandle>(null);
   const [panelHeight, setPanelHeight] = useState(0);
   const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
+  const { isShort } = useCompactLayout();
   const find = usePassageFind(passage, listRef);
   const isFinding = isFindOpen && find.query.trim() !== '';
 
@@ -82,6 +87,7 @@ export function PassageView({
   const onSegmentPress = useStableCallback((segment: Segment) => {
     const isEvidence = !isFinding && evidenceSpans.some((span) => doSpansOverlap(span, segment));
     if (onEvidencePress && isEvidence && !selection) {
+      listRef.current?.revealSpan(segment, isShort ? ABOVE_SHEET_FRACTION : undefined);
       onEvidencePress(segment, segment.word);
     } else {
       onSegmentLongPress(segment);

@@ -22,12 +22,13 @@ function getContextWords({ prefix, suffix }: QuoteAnchor): string[] {
 }
 
 /**
- * Returns the anchor of a quote that was found again at `span`. If most words of the context are
- * gone, `span` may be another occurrence. The old context then stays, so that an undo restores it.
+ * Returns the anchor of a quote that was found again at `span`. If the context changed on both
+ * sides and lost most of its words, `span` may be another occurrence. The old context then stays, so
+ * that an undo restores the quote's position.
  */
 export function updateQuoteAnchor(body: string, span: Span, anchor: QuoteAnchor): QuoteAnchor {
   const newAnchor = createQuoteAnchor(body, span.start, span.end);
-  if (hasSameContext(body, span, anchor)) return newAnchor;
+  if (newAnchor.prefix === anchor.prefix || newAnchor.suffix === anchor.suffix) return newAnchor;
   const oldWords = getContextWords(anchor);
   const newWords = getContextWords(newAnchor);
   const survivingCount = oldWords.filter((word) => newWords.includes(word)).length;

@@ -27,7 +27,7 @@ export function findSpanIndex(spans: readonly Span[], offset: number): number {
 }
 
 /** Returns the `spans` that overlap `range`. They must be ordered and must not overlap. */
-export function sliceSpans(spans: readonly Span[], range: Span): Span[] {
+export function sliceSpans<Item extends Span>(spans: readonly Item[], range: Span): Item[] {
   const startIndex = findSpanIndex(spans, range.start);
   let endIndex = startIndex;
   while (endIndex < spans.length && spans[endIndex]!.start < range.end) endIndex++;

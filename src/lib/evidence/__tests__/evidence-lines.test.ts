@@ -69,7 +69,7 @@ describe('recheckEvidence', () => {
 
   it('stays on its occurrence after edits on both of its sides, and then above it', () => {
     const body =
-      'The raven croaks Nevermore at the door.\n\nMuch later, the old woman whispers Nevermore to the cold and empty room.';
+      'At the door, the raven said Nevermore.\n\nMuch later, the old woman whispers Nevermore to the cold and empty room.';
     const start = body.lastIndexOf('Nevermore');
     const line = createEvidence('line-1', body, { start, end: start + 'Nevermore'.length });
     const editedBody = body.replace('whispers Nevermore to', 'whispers: Nevermore! to');
@@ -80,7 +80,7 @@ describe('recheckEvidence', () => {
     expect(movedLine?.anchor.start).toBe(prefacedBody.lastIndexOf('Nevermore'));
   });
 
-  it('takes the new context when half of the old one survives', () => {
+  it('takes the new context when one side of the old one survives', () => {
     const [line] = recheckEvidence(`${OPENING}${QUOTE}\nNor did he.`, [LINE]);
 
     expect(line?.anchor.suffix).toBe('\nNor did he.');
