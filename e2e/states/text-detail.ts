@@ -78,7 +78,7 @@ export const TEXT_DETAIL_STATES: ScreenState[] = [
     name: 'passage-find-no-matches',
     route: '/texts/ferry',
     performSteps: (page) => findInPassage(page, 'whale'),
-    getMarker: (page) => getText(page, /^(No matches|0 of 0)$/),
+    getMarker: (page) => getText(page, 'No matches'),
   },
   {
     name: 'passage-type-size',

@@ -21,17 +21,19 @@ interface ComparisonHeaderProps {
   rows: readonly ComparisonRow[];
 }
 
-const COLLAPSED_HYPOTHESIS_LENGTH = 120;
-/** Up to this length, collapsing would hide too little to be worth a tap. */
-const MAX_UNCOLLAPSED_LENGTH = 180;
+/** A narrow screen stacks the cards, so it shows less of each to leave room for the evidence. */
+const COLLAPSED_LENGTH = { regular: 120, narrow: 56 };
+/** Up to this multiple of that length, collapsing would hide too little to be worth a tap. */
+const MAX_UNCOLLAPSED_RATIO = 1.5;
 
 export function ComparisonHeader({ first, second, rows }: ComparisonHeaderProps) {
   const [isExpanded, setIsExpanded] = useState(false);
   const { isNarrow } = useCompactLayout();
+  const collapsedLength = COLLAPSED_LENGTH[isNarrow ? 'narrow' : 'regular'];
   const isLong = [first, second].some(
-    ({ hypothesis }) => hypothesis.length > MAX_UNCOLLAPSED_LENGTH,
+    ({ hypothesis }) => hypothesis.length > collapsedLength * MAX_UNCOLLAPSED_RATIO,
   );
-  const isCollapsed = isLong && !isExpanded;
+  const maxLength = isLong && !isExpanded ? collapsedLength : null;
   // Half the width is too narrow for long or enlarged text.
   const isStacked = isExpanded || isNarrow;
   const sharedCount = rows.filter(({ isShared }) => isShared).length;
@@ -40,8 +42,8 @@ export function ComparisonHeader({ first, second, rows }: ComparisonHeaderProps)
   return (
     <>
       <View style={[styles.cards, !isStacked && styles.sideBySide]}>
-        <SideCard side="A" reading={first} isCollapsed={isCollapsed} isStacked={isStacked} />
-        <SideCard side="B" reading={second} isCollapsed={isCollapsed} isStacked={isStacked} />
+        <SideCard side="A" reading={first} maxLength={maxLength} isStacked={isStacked} />
+        <SideCard side="B" reading={second} maxLength={maxLength} isStacked={isStacked} />
       </View>
       {isLong && (
         <InlineAction
@@ -63,18 +65,23 @@ export function ComparisonHeader({ first, second, rows }: ComparisonHeaderProps)
 interface SideCardProps {
   side: ComparisonSide;
   reading: Reading;
-  isCollapsed: boolean;
+  /** Null shows the hypothesis in full. */
+  maxLength: number | null;
   isStacked: boolean;
 }
 
-function SideCard({ side, reading, isCollapsed, isStacked }: SideCardProps) {
+function SideCard({ side, reading, maxLength, isStacked }: SideCardProps) {
   const { title, hypothesis, confidence } = reading;
   const { isVeryNarrow } = useCompactLayout();
   const isTitleInline = isStacked && !isVeryNarrow;
   return (
     <View style={[surfaces.card, styles.card, !isStacked && styles.column]}>
-      <View style={styles.cardTop}>
-        <ConfidenceRing confidence={confidence} tone={SIDE_TONES[side]} />
+      <View style={[styles.cardTop, isStacked && styles.centeredTop]}>
+        <ConfidenceRing
+          size={isStacked ? 'small' : 'medium'}
+          confidence={confidence}
+          tone={SIDE_TONES[side]}
+        />
         {isTitleInline && (
           <AppText variant="titleCompact" style={styles.inlineTitle}>
             {title}
@@ -84,7 +91,7 @@ function SideCard({ side, reading, isCollapsed, isStacked }: SideCardProps) {
       </View>
       {!isTitleInline && <AppText variant="titleCompact">{title}</AppText>}
       <AppText variant="preview" tone="textPreview">
-        {isCollapsed ? createExcerpt(hypothesis, COLLAPSED_HYPOTHESIS_LENGTH) : hypothesis}
+        {maxLength === null ? hypothesis : createExcerpt(hypothesis, maxLength)}
       </AppText>
     </View>
   );
@@ -96,7 +103,8 @@ const styles = StyleSheet.create({
   card: { gap: space.sm },
   column: { flex: 1 },
   cardTop: { flexDirection: 'row', alignItems: 'flex-start', justifyContent: 'space-between' },
-  inlineTitle: { flex: 1, alignSelf: 'center', paddingHorizontal: space.md },
+  centeredTop: { alignItems: 'center' },
+  inlineTitle: { flex: 1, paddingHorizontal: space.md },
   toggle: { alignSelf: 'center' },
   label: { marginTop: space.xl, marginBottom: space.sm },
   labelAfterToggle: { marginTop: space.sm },

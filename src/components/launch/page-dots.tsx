@@ -5,8 +5,8 @@ import { color, size } from '@/constants/theme';
 
 // The library draws its first step at the wrong size, so its own circles are left transparent.
 const STEP_STYLES = {
-  stepIndicatorSize: size.dotCurrent,
-  currentStepIndicatorSize: size.dotCurrent,
+  stepIndicatorSize: size.currentPageDot,
+  currentStepIndicatorSize: size.currentPageDot,
   currentStepStrokeWidth: 0,
   separatorStrokeWidth: 0,
   stepIndicatorCurrentColor: 'transparent',
@@ -37,10 +37,14 @@ export function PageDots({ pageIndex, pageCount }: { pageIndex: number; pageCoun
 const styles = StyleSheet.create({
   dots: { width: size.pageDots, alignSelf: 'center', pointerEvents: 'none' },
   dot: {
-    width: size.dot,
-    height: size.dot,
-    borderRadius: size.dotCurrent,
+    width: size.pageDot,
+    height: size.pageDot,
+    borderRadius: size.currentPageDot,
     backgroundColor: color.markMuted,
   },
-  currentDot: { width: size.dotCurrent, height: size.dotCurrent, backgroundColor: color.accent },
+  currentDot: {
+    width: size.currentPageDot,
+    height: size.currentPageDot,
+    backgroundColor: color.accent,
+  },
 });

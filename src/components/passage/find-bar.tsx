@@ -3,7 +3,7 @@ import { Platform, StyleSheet, View, type TextInput } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { color, maxFontScale, space } from '@/constants/theme';
+import { color, maxFontScale, size, space } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useCompactLayout } from '@/hooks/use-compact-layout';
 import type { PassageFind } from '@/hooks/use-passage-find';
@@ -21,11 +21,12 @@ export function FindBar({ find, onDone }: { find: PassageFind; onDone: () => voi
   const { isNarrow } = useCompactLayout();
   const { query, matches, activeIndex, setQuery, stepMatch } = find;
   const hasMatches = matches.length > 0;
-  const noMatchesLabel = isNarrow ? '0 of 0' : 'No matches';
   const position = hasMatches
     ? `${formatNumber(activeIndex + 1)} of ${formatNumber(matches.length)}`
-    : noMatchesLabel;
+    : 'No matches';
   const status = query.trim() === '' ? null : position;
+  // A narrow field has no room for "No matches", which takes the width of the arrows instead.
+  const isStatusOutside = isNarrow && status !== null && !hasMatches;
   useAnnouncement(status);
 
   // A query from an earlier Find continues from where the reader is now.
@@ -59,24 +60,38 @@ export function FindBar({ find, onDone }: { find: PassageFind; onDone: () => voi
               onSubmitEditing={() => stepMatch(1)}
             >
               <AppText variant="caption" tone="textMuted" style={styles.status}>
-                {status}
+                {!isStatusOutside && status}
               </AppText>
             </SearchField>
-          </View>{' '}
-          <IconButton
-            icon="chevron-up"
-            label="Previous match"
-            tone="textPrimary"
-            disabled={!hasMatches}
-            onPress={() => stepMatch(-1)}
-          />
-          <IconButton
-            icon="chevron-down"
-            label="Next match"
-            tone="textPrimary"
-            disabled={!hasMatches}
-            onPress={() => stepMatch(1)}
-          />
+          </View>
+          {isStatusOutside ? (
+            <AppText
+              variant="caption"
+              tone="textMuted"
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              style={styles.outerStatus}
+            >
+              {status}
+            </AppText>
+          ) : (
+            <>
+              <IconButton
+                icon="chevron-up"
+                label="Previous match"
+                tone="textPrimary"
+                disabled={!hasMatches}
+                onPress={() => stepMatch(-1)}
+              />
+              <IconButton
+                icon="chevron-down"
+                label="Next match"
+                tone="textPrimary"
+                disabled={!hasMatches}
+                onPress={() => stepMatch(1)}
+              />
+            </>
+          )}
           <Button isCompact variant="plain" label="Done" onPress={onDone} />
         </View>
       </KeyboardStickyView>
@@ -94,5 +109,6 @@ const styles = StyleSheet.create({
     backgroundColor: color.surface,
   },
   field: { flex: 1 },
+  outerStatus: { width: 2 * size.touchTarget, textAlign: 'center' },
   status: { paddingRight: space.md },
 });

@@ -48,6 +48,7 @@ export function BodyField({ form, hasSubmitted, caretOffset, onCaretMove }: Body
       limit={{ name: 'Text', maxLength: MAX_LENGTH.body }}
       value={body}
       error={error}
+      frameStyle={Boolean(error) && styles.blankFrame}
       selection={caretOffset === null ? undefined : { start: caretOffset, end: caretOffset }}
       onSelectionChange={onCaretMove}
       onChangeText={(value) => form.setFields({ body: value })}
@@ -60,6 +61,7 @@ export function BodyField({ form, hasSubmitted, caretOffset, onCaretMove }: Body
 
 const styles = StyleSheet.create({
   input: { paddingTop: space.lg, paddingBottom: space.lg, color: color.textPassage },
-  blankInput: { maxHeight: size.growingField, paddingBottom: space.sm },
+  blankFrame: { borderBottomWidth: 0 },
+  blankInput: { maxHeight: size.growingField, paddingBottom: 0 },
   topEdge: { bottom: 'auto', height: space.lg },
 });

@@ -1,8 +1,8 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { MAX_LENGTH } from '@/constants/limits';
-import { color, maxFontScale, size, space } from '@/constants/theme';
+import { maxFontScale, size, space } from '@/constants/theme';
 import { useCompactLayout } from '@/hooks/use-compact-layout';
 import { useFormValue } from '@/hooks/use-form-value';
 import type { TextForm } from '@/lib/form/text-form';
@@ -27,32 +27,27 @@ export function HeadingFields({ form }: { form: TextForm }) {
   }
   return (
     <FontScaleLimit value={maxFontScale.title}>
-      <View style={styles.fields}>
-        <TitleField
-          placeholder="Title"
-          maxLength={MAX_LENGTH.textTitle}
-          value={title}
-          error={hasBody && title.trim() === '' ? 'Enter a title to save this text' : undefined}
-          onChangeText={(value) => form.setFields({ title: value })}
-        />
-        <FormField
-          label="Author"
-          placeholder="Author (optional)"
-          autoCapitalize="words"
-          autoCorrect={false}
-          limit={{ name: 'Author', maxLength: MAX_LENGTH.author }}
-          value={author}
-          onChangeText={(value) => form.setFields({ author: value })}
-        />
-      </View>
+      <TitleField
+        placeholder="Title"
+        maxLength={MAX_LENGTH.textTitle}
+        value={title}
+        error={hasBody && title.trim() === '' ? 'Enter a title to save this text' : undefined}
+        onChangeText={(value) => form.setFields({ title: value })}
+      />
+      <FormField
+        label="Author"
+        placeholder="Author (optional)"
+        autoCapitalize="words"
+        autoCorrect={false}
+        limit={{ name: 'Author', maxLength: MAX_LENGTH.author }}
+        value={author}
+        frameStyle={styles.author}
+        onChangeText={(value) => form.setFields({ author: value })}
+      />
     </FontScaleLimit>
   );
 }
 
 const styles = StyleSheet.create({
-  fields: {
-    paddingBottom: space.xs,
-    borderBottomWidth: size.hairline,
-    borderBottomColor: color.border,
-  },
+  author: { paddingBottom: space.xs, borderBottomWidth: size.hairline },
 });

@@ -44,7 +44,7 @@ export function ConfidenceRing({
     >
       <View style={styles.arc}>
         <Svg width={diameter} height={diameter}>
-          <Circle {...circle} stroke={color.surfaceSelected} />
+          <Circle {...circle} stroke={color.borderStrong} />
           {confidence > CONFIDENCE.min && (
             <Circle
               {...circle}

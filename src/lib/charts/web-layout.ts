@@ -23,7 +23,7 @@ interface WebNodeLayout {
 }
 
 /** The most that the ellipse is wider than it is high. */
-const MAX_ASPECT_RATIO = 1.4;
+const MAX_ASPECT_RATIO = 1.55;
 
 /**
  * Positions a node for each of `nodeRadii` on an ellipse, clockwise from the top. No line leaves the
@@ -45,7 +45,7 @@ export function layOutWeb(nodeRadii: readonly number[], metrics: WebMetrics): We
     const nextAngle = isAbove ? angle - step : angle + step;
     const unitX = Math.sin(angle);
     const riseY = radiusY * Math.abs(Math.cos(nextAngle) - Math.cos(angle));
-    const unitReach = (nodeRadius * (unitX - Math.sin(nextAngle))) / riseY;
+    const unitReach = ((nodeRadius - labelGap / 2) * (unitX - Math.sin(nextAngle))) / riseY;
     const y = height / 2 - radiusY * Math.cos(angle);
     return { y, isAbove, unitX, unitEdge: Math.max(unitX - unitReach, unitX / 2) };
   });
